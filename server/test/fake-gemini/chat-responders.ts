@@ -1,0 +1,3 @@
+import type { Responders } from "./responder.js";
+
+export const chatResponders: Responders = {};

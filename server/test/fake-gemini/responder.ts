@@ -1,0 +1,15 @@
+import type { ResolvedBehavior } from "./behavior.js";
+
+export interface ResponderContext {
+    input: string;
+    systemInstruction: string;
+    behavior: ResolvedBehavior;
+    /** Seeded by `behavior.seed` and the request, so concurrent requests do not affect each other's draws. */
+    random: () => number;
+}
+
+/** Returns the model's output for one kind of request, as a value that the server serializes. */
+export type Responder = (context: ResponderContext) => unknown;
+
+/** Responders by the `title` of the request's response schema. */
+export type Responders = Record<string, Responder>;
