@@ -1,0 +1,4 @@
+import type { ServerModule } from "../../module.js";
+import { initUserModel } from "./model.js";
+
+export const accountModule: ServerModule = { initModels: initUserModel };
