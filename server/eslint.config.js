@@ -4,7 +4,7 @@ import { defineConfig } from "eslint/config";
 import typescript from "typescript-eslint";
 
 export default defineConfig([
-    { ignores: ["dist", "eslint.config.js"] },
+    { ignores: ["assets", "dist", "eslint.config.js"] },
     js.configs.recommended,
     typescript.configs.recommendedTypeChecked,
     {

@@ -34,7 +34,7 @@ export const up: Migration = ({ queryInterface, transaction }) =>
             token_hash text PRIMARY KEY,
             email text NOT NULL,
             code_hash text NOT NULL,
-            failure_count integer NOT NULL,
+            guess_count integer NOT NULL,
             redirect_uri text NOT NULL,
             code_challenge text NOT NULL,
             authorization_code_hash text UNIQUE,

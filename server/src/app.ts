@@ -14,6 +14,12 @@ const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
 /** Allows the largest upload over a slow mobile connection. */
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
 const CORS_MAX_AGE_SECONDS = 3600;
+const CONTENT_SECURITY_POLICY = {
+    defaultSrc: ["'self'"],
+    baseUri: ["'none'"],
+    formAction: ["'none'"],
+    frameAncestors: ["'none'"],
+};
 
 /** Builds the HTTP API without listening or connecting to anything. */
 export async function buildApp(context: AppContext): Promise<App> {
@@ -30,7 +36,11 @@ export async function buildApp(context: AppContext): Promise<App> {
     app.setValidatorCompiler(validatorCompiler);
     app.setSerializerCompiler(serializerCompiler);
 
-    await app.register(helmet);
+    await app.register(helmet, {
+        contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
+        // A browser client opens the sign-in page as a popup, which reports back through window.opener.
+        crossOriginOpenerPolicy: false,
+    });
     await app.register(cors, {
         origin: corsOrigins,
         methods: ["GET", "HEAD", "POST", "PUT", "PATCH", "DELETE"],

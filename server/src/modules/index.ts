@@ -1,12 +1,18 @@
 import type { ServerModule } from "../module.js";
 import { accountModule } from "./account/index.js";
 import { authModule } from "./auth/index.js";
+import { billingModule } from "./billing/index.js";
 import { documentsModule } from "./documents/index.js";
+import { healthModule } from "./health/index.js";
 import { limitsModule } from "./limits/index.js";
+import { channelsModule } from "./channels/index.js";
 
 export const modules: ServerModule[] = [
+    healthModule,
     accountModule,
     authModule,
+    billingModule,
     limitsModule,
     documentsModule,
+    channelsModule,
 ];

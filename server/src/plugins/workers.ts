@@ -15,8 +15,8 @@ const QUEUE_CONNECTION_COUNT = POOL_NAMES.length + 2;
 const JOB_ABORT_DELAY_MS = 5000;
 
 export interface Workers {
-    /** Settles when a worker pool has exited, through `stop` or through an unrecoverable error. */
-    exited: Promise<void>;
+    /** Resolves after `stop`, and rejects if a worker pool exits by itself. */
+    stopped: Promise<void>;
     stop: () => Promise<void>;
 }
 
@@ -103,9 +103,15 @@ export async function startWorkers(context: AppContext): Promise<Workers> {
         ),
     );
     const stopHeartbeat = startHeartbeat(context, state);
+    let isStopping = false;
     return {
-        exited: Promise.race(runners.map((runner) => runner.promise)),
+        stopped: Promise.race(runners.map((runner) => runner.promise)).then(() => {
+            if (!isStopping) {
+                throw new Error("A worker pool exited unexpectedly.");
+            }
+        }),
         stop: async () => {
+            isStopping = true;
             // A runner that has already exited rejects the call.
             await Promise.allSettled(runners.map((runner) => runner.stop()));
             await stopHeartbeat();

@@ -27,7 +27,7 @@ export class SignInAttempt extends Model<InferAttributes<SignInAttempt>, InferCr
     declare tokenHash: string;
     declare email: string;
     declare codeHash: string;
-    declare failureCount: CreationOptional<number>;
+    declare guessCount: CreationOptional<number>;
     declare redirectUri: string;
     declare codeChallenge: string;
     /** Null until the emailed code has been verified. */
@@ -51,7 +51,7 @@ export function initAuthModels(sequelize: Sequelize): void {
             tokenHash: { type: DataTypes.TEXT, primaryKey: true },
             email: DataTypes.TEXT,
             codeHash: DataTypes.TEXT,
-            failureCount: { type: DataTypes.INTEGER, defaultValue: 0 },
+            guessCount: { type: DataTypes.INTEGER, defaultValue: 0 },
             redirectUri: DataTypes.TEXT,
             codeChallenge: DataTypes.TEXT,
             authorizationCodeHash: DataTypes.TEXT,

@@ -7,6 +7,8 @@ const MAX_SCAN_PAGE_COUNT = 50;
 const MAX_CHARACTER_COUNT = 6_000_000;
 const MAX_SECTION_COUNT = 100_000;
 
+export const MAX_FILE_BODY_BYTES = getPlanLimits({ plan: "max", planExpiresAt: null }).maxFileSizeBytes;
+
 /** Fits the largest Document: 3 bytes of UTF-8 per character and 200 bytes of JSON per Section. */
 export const MAX_SECTIONS_BODY_BYTES = MAX_CHARACTER_COUNT * 3 + MAX_SECTION_COUNT * 200;
 

@@ -1,16 +1,12 @@
 import { z } from "zod";
+import { languageTagSchema } from "../../languages.js";
 import { idSchema, MAX_INTEGER, timestampSchema } from "../../schemas.js";
 
 const MAX_TITLE_LENGTH = 120;
-const MAX_LANGUAGE_TAG_LENGTH = 35;
 const EARLIEST_CREATION_DATE = new Date("1970-01-01T00:00:00Z");
 
 const sourceTypeSchema = z.enum(["pdf", "doc", "docx", "txt", "scan"]).meta({ id: "SourceType" });
 const titleSchema = z.string().trim().min(1).max(MAX_TITLE_LENGTH);
-const languageTagSchema = z
-    .string()
-    .max(MAX_LANGUAGE_TAG_LENGTH)
-    .regex(/^[a-zA-Z]{2,8}(-[a-zA-Z0-9]{1,8})*$/);
 const pageSchema = z.int().min(1).max(MAX_INTEGER);
 
 export const sectionKindSchema = z.enum(["heading", "paragraph", "list", "table"]).meta({ id: "SectionKind" });

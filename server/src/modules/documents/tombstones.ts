@@ -22,7 +22,11 @@ export async function assertNotDeleted(key: TombstoneKey, transaction?: Transact
 }
 
 /** Returns the IDs of the user's deleted records of one kind. */
-export async function listDeletedIds(userId: string, kind: TombstoneKey["kind"]): Promise<string[]> {
-    const tombstones = await Tombstone.findAll({ where: { userId, kind }, attributes: ["id"], raw: true });
+export async function listDeletedIds(
+    userId: string,
+    kind: TombstoneKey["kind"],
+    transaction?: Transaction,
+): Promise<string[]> {
+    const tombstones = await Tombstone.findAll({ where: { userId, kind }, attributes: ["id"], raw: true, transaction });
     return tombstones.map(({ id }) => id);
 }
