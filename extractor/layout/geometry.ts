@@ -59,3 +59,8 @@ export function containsCenter(outer: Box, inner: Box): boolean {
     const y = getCenterY(inner);
     return x >= outer.left && x <= outer.right && y >= outer.top && y <= outer.bottom;
 }
+
+/** Returns the area of box. */
+export function getArea(box: Box): number {
+    return getWidth(box) * getHeight(box);
+}

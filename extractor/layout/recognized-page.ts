@@ -25,6 +25,7 @@ export interface RecognizedPage {
 
 /** Converts a text recognizer's output to the input of layout analysis. */
 export function convertRecognizedPage(page: RecognizedPage, pageNumber: number): LayoutPage {
+    const font = { isBold: false, isItalic: false, isMonospace: false };
     const spans = page.lines.map(({ text, frame }, sourceIndex) => ({
         text,
         left: frame.left,
@@ -32,9 +33,18 @@ export function convertRecognizedPage(page: RecognizedPage, pageNumber: number):
         right: frame.left + frame.width,
         bottom: frame.top + frame.height,
         baseline: frame.top + frame.height,
-        style: { fontSize: frame.height, fontId: "", isBold: false, isItalic: false, isMonospace: false },
+        fontSize: frame.height,
+        font,
         sourceIndex,
     }));
-    const { width, height } = page;
-    return { pageNumber, width, height, spans, rulings: [], shapes: [], taggedElements: [], isRecognized: true };
+    return {
+        pageNumber,
+        width: page.width,
+        height: page.height,
+        spans,
+        rulings: [],
+        shapes: [],
+        taggedElements: [],
+        isRecognized: true,
+    };
 }

@@ -1,5 +1,16 @@
-import type { PDFDocumentProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
-import type { LayoutPage } from "../layout/layout-page";
+import { AnnotationMode, type PDFDocumentProxy, type PDFPageProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
+import { getDominant } from "../layout/collections";
+import { getHeight, getWidth } from "../layout/geometry";
+import type { LayoutPage, TextSpan } from "../layout/layout-page";
+import { FontRegistry } from "./fonts";
+import { readFormValues } from "./form-values";
+import { needsGlyphRepair, repairRuns } from "./glyph-repair";
+import { type PageGraphics, readGraphics } from "./graphics";
+import { findLineSettingSpans, mayContainTable } from "./operator-list-policy";
+import { readTaggedElements } from "./structure-tree";
+import { isGarbledText } from "./text-quality";
+import { findMainRotation, readTextRuns, type TextRun } from "./text-runs";
+import { createTextSpans } from "./text-spans";
 
 export interface PdfPages {
     /** Every page, in order. A page to recognize keeps whatever text it has, for use when recognition is not possible. */
@@ -8,54 +19,100 @@ export interface PdfPages {
     pageNumbersToRecognize: number[];
 }
 
-/** Reads the positioned text of every page of pdf. */
+interface DocumentContext {
+    fonts: FontRegistry;
+    isTagged: boolean;
+    hasForm: boolean;
+}
+
+interface PageResult {
+    layoutPage: LayoutPage;
+    needsRecognition: boolean;
+}
+
+const DEFAULT_FONT_SIZE = 10;
+/** A scanned page can carry this much real text, such as a page number or a scanner's stamp. */
+const MAX_STAMP_CHARACTER_COUNT = 80;
+/** An image that covers this share of a page with no more text than a stamp is a scan. */
+const MIN_SCAN_AREA_SHARE = 0.7;
+/** A page without text that has this many curved shapes shows text converted to outlines. */
+const MIN_OUTLINED_GLYPH_COUNT = 30;
+
+/** Reads the positioned text, rulings and structure tree of every page of pdf. */
 export async function readPdfPages(
     pdf: PDFDocumentProxy,
     onProgress: (completedPageCount: number) => void,
 ): Promise<PdfPages> {
-    const pages: LayoutPage[] = [];
+    const [markInfo, metadata] = await Promise.all([pdf.getMarkInfo(), pdf.getMetadata()]);
+    const context: DocumentContext = {
+        fonts: new FontRegistry(),
+        isTagged: markInfo?.Marked === true,
+        hasForm: "IsAcroFormPresent" in metadata.info && metadata.info.IsAcroFormPresent === true,
+    };
+    const result: PdfPages = { pages: [], pageNumbersToRecognize: [] };
     for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
         const page = await pdf.getPage(pageNumber);
-        const { width, height } = page.getViewport({ scale: 1 });
-        const { items } = await page.getTextContent();
-        const spans = items
-            .flatMap((item) => ("str" in item && item.str.trim() ? [item] : []))
-            .map((item, sourceIndex) => {
-                const [left, y] = item.transform.slice(4) as [number, number];
-                const baseline = height - y;
-                const style = {
-                    fontSize: item.height,
-                    fontId: item.fontName,
-                    isBold: false,
-                    isItalic: false,
-                    isMonospace: false,
-                };
-                return {
-                    text: item.str,
-                    left,
-                    right: left + item.width,
-                    top: baseline - item.height,
-                    bottom: baseline,
-                    baseline,
-                    style,
-                    sourceIndex,
-                };
-            });
-        pages.push({
-            pageNumber,
-            width,
-            height,
-            spans,
-            rulings: [],
-            shapes: [],
-            taggedElements: [],
-            isRecognized: false,
-        });
+        const { layoutPage, needsRecognition } = await readPage(page, context);
         page.cleanup();
+        result.pages.push(layoutPage);
+        if (needsRecognition) {
+            result.pageNumbersToRecognize.push(pageNumber);
+        }
         onProgress(pageNumber);
     }
-    return {
-        pages,
-        pageNumbersToRecognize: pages.filter((page) => page.spans.length === 0).map((page) => page.pageNumber),
+    return result;
+}
+
+async function readPage(page: PDFPageProxy, { fonts, isTagged, hasForm }: DocumentContext): Promise<PageResult> {
+    const [content, tree, annotations] = await Promise.all([
+        page.getTextContent({ includeMarkedContent: isTagged, disableNormalization: true }),
+        isTagged ? page.getStructTree() : null,
+        hasForm ? page.getAnnotations() : [],
+    ]);
+    const textRuns = readTextRuns(content);
+    const fontSize = textRuns.length > 0 ? getDominant(textRuns, (run) => run.fontSize) : DEFAULT_FONT_SIZE;
+    const runs = [...textRuns, ...readFormValues(annotations, fontSize)];
+    const view = page.getViewport({ scale: 1, rotation: findMainRotation(textRuns, page.rotate) });
+    let spans = createTextSpans(runs, view, fonts);
+    let graphics: PageGraphics = { rulings: [], shapes: [], images: [] };
+    if (needsOperatorList(runs, spans, fonts)) {
+        const operators = await page.getOperatorList({ annotationMode: AnnotationMode.DISABLE });
+        await fonts.resolveFonts(page, operators);
+        graphics = readGraphics(operators, view.transform);
+        spans = createTextSpans(repairRuns(runs, operators), view, fonts);
+    }
+    const layoutPage: LayoutPage = {
+        pageNumber: page.pageNumber,
+        width: view.width,
+        height: view.height,
+        spans,
+        rulings: graphics.rulings,
+        shapes: graphics.shapes,
+        taggedElements: tree ? readTaggedElements(tree) : [],
+        isRecognized: false,
     };
+    const decodedText = content.items.map((item) => ("str" in item ? item.str : "")).join(" ");
+    return { layoutPage, needsRecognition: isImageOnly(layoutPage, graphics) || isGarbledText(decodedText) };
+}
+
+/** The operator list costs about as much as the text, so it is loaded only for a page that needs it. */
+function needsOperatorList(runs: TextRun[], spans: TextSpan[], fonts: FontRegistry): boolean {
+    return (
+        hasOnlyStamp(spans) ||
+        findLineSettingSpans(spans).some((span) => !fonts.isResolved(span.font)) ||
+        mayContainTable(spans) ||
+        runs.some(needsGlyphRepair)
+    );
+}
+
+function hasOnlyStamp(spans: TextSpan[]): boolean {
+    return spans.reduce((count, span) => count + span.text.length, 0) <= MAX_STAMP_CHARACTER_COUNT;
+}
+
+function isImageOnly(page: LayoutPage, { images, shapes }: PageGraphics): boolean {
+    if (page.spans.length === 0) {
+        return images.length > 0 || shapes.length >= MIN_OUTLINED_GLYPH_COUNT;
+    }
+    const imageArea = images.reduce((area, image) => area + getWidth(image) * getHeight(image), 0);
+    return hasOnlyStamp(page.spans) && imageArea >= page.width * page.height * MIN_SCAN_AREA_SHARE;
 }

@@ -1,0 +1,104 @@
+import { isLine, type PageItem } from "../blocks";
+import { getLast, getMedian, groupBy, splitIntoRuns } from "../collections";
+import { type Box, getBounds, getCenterX, getCenterY, getHeight, getWidth } from "../geometry";
+import { areTextColumns } from "./column-test";
+import { isSameLine } from "./lines";
+
+/** An empty vertical channel, with the items beside it. */
+interface Gutter {
+    x: number;
+    items: PageItem[];
+    /** The text height of the side that has less. */
+    support: number;
+}
+
+const MIN_GUTTER_WIDTH_EM = 0.7;
+/** Hanging punctuation and glyph bearings move a line's start this far into the gutter. */
+const EDGE_TOLERANCE_EM = 0.25;
+/** Bounds the search on pages with thousands of labels. */
+const MAX_GUTTER_CANDIDATE_COUNT = 30;
+const MAX_TESTED_GUTTER_COUNT = 12;
+/** An empty band of this height across all columns can end them. */
+const MIN_BAND_GAP_EM = 0.9;
+
+/** Splits items into single-column regions in reading order, by recursive cuts along gutters. */
+export function splitIntoRegions(items: PageItem[]): PageItem[][] {
+    if (items.length < 2) {
+        return items.length === 0 ? [] : [items];
+    }
+    const fontSize = getMedian(items.filter(isLine).map((line) => line.fontSize));
+    const gutter = findGutters(items, fontSize).find(({ x, items: sides }) => areTextColumns(...splitAtX(sides, x)));
+    if (!gutter) {
+        return [items];
+    }
+    const gutterItems = new Set(gutter.items);
+    const centerY = getCenterY(getBounds(gutter.items));
+    const otherItems = items.filter((item) => !gutterItems.has(item));
+    const parts = [otherItems.filter((item) => getCenterY(item) < centerY)];
+    for (const band of splitIntoBands(gutter.items, fontSize)) {
+        const [left, right] = splitAtX(band, gutter.x);
+        if (left.length > 0 && right.length > 0) {
+            parts.push(left, right, []);
+        } else {
+            getLast(parts).push(...band);
+        }
+    }
+    getLast(parts).push(...otherItems.filter((item) => getCenterY(item) >= centerY));
+    return parts.some((part) => part.length === items.length) ? [items] : parts.flatMap(splitIntoRegions);
+}
+
+function splitAtX(items: PageItem[], x: number): [PageItem[], PageItem[]] {
+    return [items.filter((item) => getCenterX(item) < x), items.filter((item) => getCenterX(item) >= x)];
+}
+
+/** Returns the empty channels that end at a common left edge of items, the best supported first. */
+function findGutters(items: PageItem[], fontSize: number): Gutter[] {
+    const minLeft = getBounds(items).left + fontSize;
+    const edges = [
+        ...groupBy(
+            items.filter((item) => item.left > minLeft),
+            (item) => Math.round(item.left / 2),
+        ).values(),
+    ]
+        .map((group) => ({
+            x: getBounds(group).left,
+            weight: group.reduce((sum, item) => sum + getWidth(item) * getHeight(item), 0),
+        }))
+        .sort((first, second) => second.weight - first.weight)
+        .slice(0, MAX_GUTTER_CANDIDATE_COUNT);
+    const sortedItems = [...items].sort((first, second) => getCenterY(first) - getCenterY(second));
+    const gutters = edges
+        .flatMap(({ x }) =>
+            findGuttersAt(sortedItems, x - fontSize * MIN_GUTTER_WIDTH_EM, x - fontSize * EDGE_TOLERANCE_EM),
+        )
+        .sort((first, second) => second.support - first.support);
+    return gutters.slice(0, MAX_TESTED_GUTTER_COUNT);
+}
+
+function findGuttersAt(sortedItems: PageItem[], left: number, right: number): Gutter[] {
+    const isBlocking = (item: Box): boolean => item.left < right && item.right > left;
+    const runs = splitIntoRuns(sortedItems, (item, run) => isBlocking(item) || isBlocking(run[0]));
+    return runs.flatMap((run, index) => {
+        const blockers = [runs[index - 1]?.[0], runs[index + 1]?.[0]].filter((item) => item !== undefined);
+        const items = run.filter((item) => !blockers.some((blocker) => isSameLine(item, blocker)));
+        const support = Math.min(
+            ...splitAtX(items, left).map((side) => side.reduce((sum, item) => sum + getHeight(item), 0)),
+        );
+        return support > 0 ? [{ x: left, items, support }] : [];
+    });
+}
+
+/** Cuts items at each empty band where the source also finishes everything above it first. */
+function splitIntoBands(items: PageItem[], fontSize: number): PageItem[][] {
+    const sorted = [...items].sort((first, second) => first.top - second.top);
+    let bottom = -Infinity;
+    let maxSourceIndex = -Infinity;
+    return splitIntoRuns(sorted, (item, _, index) => {
+        bottom = Math.max(bottom, sorted[index - 1].bottom);
+        maxSourceIndex = Math.max(maxSourceIndex, sorted[index - 1].sourceIndex);
+        return (
+            item.top - bottom >= fontSize * MIN_BAND_GAP_EM &&
+            sorted.slice(index).every((other) => other.sourceIndex > maxSourceIndex)
+        );
+    });
+}

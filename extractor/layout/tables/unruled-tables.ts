@@ -1,0 +1,78 @@
+import type { PageItem } from "../blocks";
+import { getMedian, getShare } from "../collections";
+import { getBounds, getOverlapX, getWidth } from "../geometry";
+import type { Line } from "../page/lines";
+import { startsCaption } from "../text/text-patterns";
+import { buildAlignedTable, splitIntoCellFragments } from "./aligned-tables";
+import type { Ruling } from "./rulings";
+import { isPlausibleTable } from "./table-test";
+
+const MAX_ROW_GAP_EM = 2.2;
+/** A cell can wrap over this many lines that have no other cell. */
+const MAX_SINGLE_CELL_RUN_LENGTH = 6;
+const MAX_WRAPPED_LINE_GAP_EM = 0.6;
+/** A line belongs to a table when it leaves this share of the previous row's gaps open. */
+const MIN_OPEN_GAP_SHARE = 0.5;
+/** The word gaps of justified text are narrower than the usual gap between columns. */
+const MIN_MEDIAN_GAP_EM = 1.1;
+const MIN_SHARED_GAP_EM = 0.5;
+
+/** Replaces each run of lines whose gaps align as columns by a table. */
+export function findUnruledTables(lines: Line[], horizontals: readonly Ruling[]): PageItem[] {
+    const rows = lines.map(splitIntoCellFragments);
+    const items: PageItem[] = [];
+    for (let start = 0; start < lines.length;) {
+        const end = findRunEnd(rows, start);
+        const runLines = lines.slice(start, end);
+        const table =
+            end - start > 1 && hasWideGaps(rows.slice(start, end))
+                ? buildAlignedTable(runLines, findRowRulings(runLines, horizontals))
+                : undefined;
+        items.push(...(table && isPlausibleTable(table, false) ? [table] : runLines));
+        start = end;
+    }
+    return items;
+}
+
+/** Returns the index after the last row that continues the columns of the row at start. */
+function findRunEnd(rows: Line[][], start: number): number {
+    if (rows[start].length < 2 || startsCaption(rows[start][0].text)) {
+        return start + 1;
+    }
+    let reference = rows[start];
+    let end = start + 1;
+    for (let index = start + 1; index < rows.length && index - end <= MAX_SINGLE_CELL_RUN_LENGTH; index++) {
+        const row = rows[index];
+        const gapEm = (row[0].top - getBounds(rows[index - 1]).bottom) / row[0].fontSize;
+        if (gapEm > MAX_ROW_GAP_EM || startsCaption(row[0].text) || !keepsGapsOpen(row, reference)) {
+            break;
+        }
+        const isWrappedCell = end === index && gapEm < MAX_WRAPPED_LINE_GAP_EM && row[0].left > reference[0].right;
+        end = row.length > 1 || isWrappedCell ? index + 1 : end;
+        reference = row.length >= reference.length ? row : reference;
+    }
+    return end;
+}
+
+function keepsGapsOpen(row: Line[], reference: Line[]): boolean {
+    const isOpen = (fragment: Line, index: number): boolean => {
+        const gap = { ...fragment, left: reference[index].right, right: fragment.left };
+        const coveredWidth = row.reduce((sum, other) => sum + Math.max(0, getOverlapX(other, gap)), 0);
+        return getWidth(gap) - coveredWidth >= fragment.fontSize * MIN_SHARED_GAP_EM;
+    };
+    return getShare(reference.slice(1), isOpen) > MIN_OPEN_GAP_SHARE;
+}
+
+function hasWideGaps(rows: Line[][]): boolean {
+    const gaps = rows.flatMap((row) =>
+        row.slice(1).map((fragment, index) => (fragment.left - row[index].right) / fragment.fontSize),
+    );
+    return getMedian(gaps) >= MIN_MEDIAN_GAP_EM;
+}
+
+function findRowRulings(lines: Line[], horizontals: readonly Ruling[]): Ruling[] {
+    const bounds = getBounds(lines);
+    return horizontals.filter(
+        ({ start, end }) => Math.min(end, bounds.right) - Math.max(start, bounds.left) > getWidth(bounds) / 2,
+    );
+}
