@@ -3,6 +3,8 @@
 const ERROR_CODE_BY_REASON = {
     unknown_format: "unsupported_type",
     image_file: "unsupported_type",
+    markup_file: "unsupported_type",
+    text_encoding: "unsupported_type",
     word_95: "unsupported_type",
     file_size: "file_too_large",
     unpacked_size: "file_too_large",

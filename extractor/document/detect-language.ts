@@ -1,0 +1,65 @@
+import { franc } from "franc";
+
+/**
+ * The ISO 639-3 codes, as franc names them, of the languages that the app translates.
+ * Without this restriction franc reports close regional varieties, such as Scots for English.
+ */
+const CANDIDATE_LANGUAGES = `
+    afr amh arb azj bel ben bos bul cat ceb ces cmn dan deu ekk ell eng epo fin fra glg guj hat hau heb hin hnj hrv
+    hun hye ibo ind ita jav jpn kan kat kaz khk khm kir kor lao lit lvs mal mar mkd mya nld nob npi nya pan pbu pes
+    plt pol por ron rus sin slk slv sna som sot spa als srp sun swe swh tam tel tgk tgl tha tur uig ukr urd uzn vie
+    xho ydd yor zlm zul
+`
+    .trim()
+    .split(/\s+/);
+/** The codes for which `Intl.Locale` does not give the tag that the app uses. */
+const TAG_BY_LANGUAGE: Record<string, string> = { hnj: "hmn", nob: "no", tgl: "fil", zlm: "ms" };
+
+/** franc reads no more than this many characters of its input. */
+const SAMPLE_LENGTH = 2048;
+const MAX_SAMPLE_COUNT = 9;
+/** Measured in UTF-8, because a few characters identify Chinese or Thai while Latin text needs several words. */
+const MIN_TEXT_BYTES = 30;
+
+/** Frequent characters that only one of the two Chinese scripts has. */
+const SIMPLIFIED_CHARACTERS = /[们这个为来说国时会对过发学经现动实开关与应长无东义务当电书报业产区间条约认请从]/g;
+const TRADITIONAL_CHARACTERS = /[們這個為來說國時會對過發學經現動實開關與應長無東義務當電書報業產區間條約認請從]/g;
+
+/** Returns the BCP 47 tag of the language of most of `text`, or null if it is too short or has no known language. */
+export function detectLanguage(text: string): string | null {
+    const samples = takeSamples(text);
+    if (new TextEncoder().encode(samples.join("")).length < MIN_TEXT_BYTES) {
+        return null;
+    }
+    const letterCountByLanguage = new Map<string, number>();
+    for (const sample of samples) {
+        const language = franc(sample, { only: CANDIDATE_LANGUAGES });
+        letterCountByLanguage.set(language, (letterCountByLanguage.get(language) ?? 0) + sample.length);
+    }
+    letterCountByLanguage.delete("und");
+    const [language] = [...letterCountByLanguage].sort((left, right) => right[1] - left[1])[0] ?? [];
+    if (!language) {
+        return null;
+    }
+    if (language === "cmn") {
+        return detectChineseScript(samples.join(""));
+    }
+    return TAG_BY_LANGUAGE[language] ?? new Intl.Locale(language).language;
+}
+
+/** Returns the words of evenly spaced excerpts, so that a foreign abstract or bibliography is outvoted. */
+function takeSamples(text: string): string[] {
+    const sampleCount = Math.min(MAX_SAMPLE_COUNT, Math.ceil(text.length / SAMPLE_LENGTH));
+    const stride = Math.ceil(text.length / sampleCount);
+    return Array.from({ length: sampleCount }, (_, index) =>
+        text
+            .slice(index * stride, index * stride + Math.min(stride, SAMPLE_LENGTH))
+            .replace(/https?:\/\/\S+|[^\p{L}\p{M}]+/gu, " ")
+            .trim(),
+    );
+}
+
+function detectChineseScript(text: string): string {
+    const countMatches = (pattern: RegExp): number => text.match(pattern)?.length ?? 0;
+    return countMatches(TRADITIONAL_CHARACTERS) > countMatches(SIMPLIFIED_CHARACTERS) ? "zh-Hant" : "zh-Hans";
+}

@@ -1,0 +1,116 @@
+import type { PDFDocumentProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
+import { completeDocument } from "../document/complete-document";
+import { detectFormat } from "../document/detect-format";
+import { toExtractionError } from "../errors";
+import { analyzeLayout } from "../layout/analyze-layout";
+import { convertRecognizedPage } from "../layout/recognized-page";
+import { assertWithinLimit } from "../limits";
+import { readPdfPages } from "../pdf/read-pdf-pages";
+import type { PageMethods, PageParams, PageResult, RenderedPage } from "../protocol";
+import type { ExtractedDocument, ParsedDocument } from "../sections";
+import { createScanPdf } from "./create-scan-pdf";
+import { openPdf } from "./open-pdf";
+import { parseInWorker } from "./parse-in-worker";
+import { renderPdfPage } from "./render-pdf-page";
+import { decodeBase64 } from "./resources";
+
+interface CurrentFile {
+    bytes: Uint8Array<ArrayBuffer>;
+    pdf?: PDFDocumentProxy;
+    /** What `readDocument` read from a PDF. */
+    pdfContent?: Awaited<ReturnType<typeof readPdfPages>>;
+    /** What `readDocument` read from a Word or text file. */
+    parsedDocument?: ParsedDocument;
+}
+
+/** Implements the host's calls, and holds the current file between them. */
+export class PageSession implements PageMethods {
+    private file: CurrentFile = { bytes: new Uint8Array() };
+
+    constructor(private readonly onProgress: (fraction: number) => void) {}
+
+    async createFile({ sizeBytes }: PageParams<"createFile">): Promise<void> {
+        await this.file.pdf?.destroy();
+        this.file = { bytes: new Uint8Array(sizeBytes) };
+    }
+
+    async writeFile({ position, base64 }: PageParams<"writeFile">): Promise<void> {
+        this.file.bytes.set(decodeBase64(base64), position);
+    }
+
+    async readDocument({ password }: PageParams<"readDocument">): Promise<PageResult<"readDocument">> {
+        const format = detectFormat(this.file.bytes);
+        if (format !== "pdf") {
+            this.file.parsedDocument = await parseInWorker(format, this.file.bytes, this.onProgress);
+            return { pageNumbersToRecognize: [] };
+        }
+        const pdf = await this.getPdf(password);
+        assertWithinLimit("page_count", pdf.numPages);
+        try {
+            this.file.pdfContent = await readPdfPages(pdf, (pageCount) => this.onProgress(pageCount / pdf.numPages));
+        } catch (error) {
+            throw toExtractionError(error, "malformed_file");
+        }
+        return { pageNumbersToRecognize: this.file.pdfContent.pageNumbersToRecognize };
+    }
+
+    async renderPage({ pageNumber, width, password }: PageParams<"renderPage">): Promise<RenderedPage> {
+        const pdf = await this.getPdf(password);
+        try {
+            return { ...(await renderPdfPage(pdf, pageNumber, width)), pageCount: pdf.numPages };
+        } catch (error) {
+            throw toExtractionError(error, "malformed_file");
+        }
+    }
+
+    async setRecognizedPage({ pageNumber, page }: PageParams<"setRecognizedPage">): Promise<void> {
+        const content = this.getPdfContent();
+        content.pages[pageNumber - 1] = convertRecognizedPage(page, pageNumber);
+        content.pageNumbersToRecognize = content.pageNumbersToRecognize.filter((other) => other !== pageNumber);
+    }
+
+    async finishDocument(): Promise<ExtractedDocument> {
+        try {
+            if (this.file.parsedDocument) {
+                return completeDocument(this.file.parsedDocument, []);
+            }
+            const { pages, pageNumbersToRecognize } = this.getPdfContent();
+            const sections = analyzeLayout(pages);
+            return completeDocument({ sourceType: "pdf", pageCount: pages.length, sections }, pageNumbersToRecognize);
+        } finally {
+            await this.createFile({ sizeBytes: 0 });
+        }
+    }
+
+    async extractScan({ pages }: PageParams<"extractScan">): Promise<ExtractedDocument> {
+        const sections = analyzeLayout(pages.map((page, index) => convertRecognizedPage(page, index + 1)));
+        const unreadablePages = pages.flatMap((page, index) => (page.lines.length === 0 ? [index + 1] : []));
+        return completeDocument({ sourceType: "scan", pageCount: pages.length, sections }, unreadablePages);
+    }
+
+    async createScanPdf({ imageSizesBytes }: PageParams<"createScanPdf">): Promise<string> {
+        let position = 0;
+        const jpegs = imageSizesBytes.map((sizeBytes) => {
+            position += sizeBytes;
+            return this.file.bytes.slice(position - sizeBytes, position);
+        });
+        await this.createFile({ sizeBytes: 0 });
+        try {
+            return await createScanPdf(jpegs);
+        } catch (error) {
+            throw toExtractionError(error, "malformed_file");
+        }
+    }
+
+    private async getPdf(password?: string): Promise<PDFDocumentProxy> {
+        this.file.pdf ??= await openPdf(this.file.bytes, password);
+        return this.file.pdf;
+    }
+
+    private getPdfContent(): NonNullable<CurrentFile["pdfContent"]> {
+        if (!this.file.pdfContent) {
+            throw new Error("readDocument has not read a PDF");
+        }
+        return this.file.pdfContent;
+    }
+}

@@ -1,0 +1,32 @@
+import { detect } from "chardet";
+import { ExtractionError } from "../errors";
+
+/** chardet runs about thirty recognizers over its whole input, so it gets a sample. */
+const SAMPLE_SIZE_BYTES = 64 * 1024;
+/** Text has next to no control characters; compressed or executable data has about ten percent. */
+const MAX_CONTROL_CHARACTER_SHARE = 0.02;
+const CONTROL_CHARACTERS = /[\0-\x08\x0e-\x19\x1c-\x1f]/g;
+
+/** Decodes a text file in the encoding that its content shows, and refuses binary data. */
+export function decodeText(bytes: Uint8Array): string {
+    const text = createDecoder(detect(takeSample(bytes)) ?? "utf-8").decode(bytes);
+    const start = text.slice(0, SAMPLE_SIZE_BYTES).replace(/\0+$/, "");
+    if ((start.match(CONTROL_CHARACTERS)?.length ?? 0) > Math.max(1, start.length * MAX_CONTROL_CHARACTER_SHARE)) {
+        throw new ExtractionError("unknown_format", "The file has no known signature and is not text");
+    }
+    return text;
+}
+
+/** The sample surrounds the first byte outside ASCII, since the bytes before it fit every encoding. */
+function takeSample(bytes: Uint8Array): Uint8Array {
+    const start = Math.max(0, bytes.findIndex((byte) => byte >= 0x80) - SAMPLE_SIZE_BYTES / 16);
+    return bytes.subarray(start, start + SAMPLE_SIZE_BYTES);
+}
+
+function createDecoder(encoding: string): TextDecoder {
+    try {
+        return new TextDecoder(encoding);
+    } catch (error) {
+        throw new ExtractionError("text_encoding", `Cannot decode encoding=${encoding}: ${String(error)}`);
+    }
+}

@@ -1,0 +1,4 @@
+import { buildExtractorPage, PAGE_ASSET_PATH } from "./extractor-page";
+import { runCommand } from "./run-command";
+
+runCommand(() => buildExtractorPage(PAGE_ASSET_PATH));
