@@ -1,0 +1,2 @@
+/** Makes Expo's CLI work without contacting Expo's servers. */
+export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" };
