@@ -1,0 +1,74 @@
+import createClient, { type Client } from "openapi-fetch";
+
+import type { components, paths } from "@/api/schema";
+import { ApiError, NetworkError } from "@/models/errors";
+
+export type ApiClient = Client<paths>;
+
+const REQUEST_TIMEOUT_MS = 15_000;
+const TRANSFER_TIMEOUT_MS = 180_000;
+const TRANSFER_PATH_PATTERN = /\/(sections|file|export)$|afterRevision=0$/;
+
+async function fetchWithTimeout(request: Request): Promise<Response> {
+    const controller = new AbortController();
+    const timeoutMs = TRANSFER_PATH_PATTERN.test(request.url) ? TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+    const timer = setTimeout(() => controller.abort(), timeoutMs);
+    try {
+        return await fetch(request, { signal: controller.signal });
+    } catch (error) {
+        throw new NetworkError(`No response: ${request.method} ${request.url}`, { cause: error });
+    } finally {
+        clearTimeout(timer);
+    }
+}
+
+/** Converts an error response to an `ApiError`; a body that is not the API's, such as a proxy's, is an outage. */
+export function parseApiError(status: number, body: string): ApiError {
+    try {
+        const { code, message } = JSON.parse(body) as components["schemas"]["ApiError"];
+        return new ApiError(status, code, message);
+    } catch (error) {
+        return new ApiError(503, "service_unavailable", `Response with status=${status} is not JSON: ${String(error)}`);
+    }
+}
+
+/** Returns the headers that authenticate a request with `token`. */
+export function getAuthorizationHeaders(token: string | null): Record<string, string> {
+    return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
+/** Creates a client whose calls throw `ApiError` or `NetworkError`, and which reports each 401 to `onUnauthorized`. */
+export function createApiClient(
+    baseUrl: string,
+    token: string | null = null,
+    onUnauthorized?: (error: ApiError) => void,
+): ApiClient {
+    const client = createClient<paths>({ baseUrl, headers: getAuthorizationHeaders(token), fetch: fetchWithTimeout });
+    client.use({
+        async onResponse({ response }) {
+            if (response.ok) {
+                return;
+            }
+            const error = parseApiError(response.status, await response.text());
+            if (error.status === 401) {
+                onUnauthorized?.(error);
+            }
+            throw error;
+        },
+    });
+    return client;
+}
+
+/** Resolves to the body of a successful response. */
+export async function getData<Data>(request: Promise<{ data?: Data; response: Response }>): Promise<Data> {
+    const { data, response } = await request;
+    if (data === undefined) {
+        throw new Error(`Response has no body: url=${response.url}`);
+    }
+    return data;
+}
+
+/** Returns the request options for a route whose only parameter is `id`. */
+export function withId(id: string): { params: { path: { id: string } } } {
+    return { params: { path: { id } } };
+}
