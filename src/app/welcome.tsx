@@ -1,0 +1,47 @@
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+
+import { Button } from "@/components/controls/Button";
+import { AppText } from "@/components/ui/AppText";
+import { BottomBar } from "@/components/ui/BottomBar";
+import { Icon } from "@/components/ui/Icon";
+import { Notice } from "@/components/ui/Notice";
+import { Screen } from "@/components/ui/Screen";
+import { SignInButton } from "@/components/welcome/SignInButton";
+import { WelcomeIllustration } from "@/components/welcome/WelcomeIllustration";
+import { WelcomeSteps } from "@/components/welcome/WelcomeSteps";
+import { useSession, useSessionManager } from "@/context/session-context";
+
+/** Explains the app and offers sign-in or guest mode. */
+export default function WelcomeScreen(): ReactNode {
+    const { t } = useTranslation();
+    const { endReason } = useSession();
+    const manager = useSessionManager();
+    const continueAsGuest = useMutation({ mutationFn: () => manager.continueAsGuest() });
+    return (
+        <Screen>
+            <ScrollView contentContainerStyle={{ flexGrow: 1, gap: 20, paddingHorizontal: 24, paddingVertical: 16 }}>
+                <View className="flex-row items-center gap-2">
+                    <Icon name="leaf" size={24} color="primary" />
+                    <AppText variant="subtitle" color="primary">
+                        {t("common.appName")}
+                    </AppText>
+                </View>
+                <View className="grow justify-center gap-6">
+                    <WelcomeIllustration />
+                    <AppText variant="display" role="heading" maxFontSizeMultiplier={1.4}>
+                        {t("welcome.headline")}
+                    </AppText>
+                    <WelcomeSteps />
+                </View>
+            </ScrollView>
+            <BottomBar>
+                {(endReason === "expired" || endReason === "deleted") && <Notice message={t(`welcome.${endReason}`)} />}
+                <SignInButton />
+                <Button variant="text" label={t("welcome.continueAsGuest")} onPress={continueAsGuest.mutate} />
+            </BottomBar>
+        </Screen>
+    );
+}

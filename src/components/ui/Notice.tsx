@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { useColors } from "@/context/theme-context";
+import { TONES } from "@/theme/tones";
+
+interface NoticeProps {
+    message: string;
+    tone?: "neutral" | "primary" | "warning" | "danger";
+    icon?: IconName;
+    action?: { label: string; onPress(): void; isDisabled?: boolean };
+}
+
+/** An inline message, with the action that resolves it. */
+export function Notice({ message, tone = "neutral", icon, action }: NoticeProps): ReactNode {
+    const { foreground, background } = TONES[tone];
+    const isProblem = tone === "warning" || tone === "danger";
+    return (
+        <View
+            role={isProblem ? "alert" : undefined}
+            className="flex-row items-center gap-3 rounded-card px-3"
+            style={{ backgroundColor: useColors()[background] }}
+        >
+            <Icon
+                name={icon ?? (isProblem ? "alert-circle-outline" : "information-circle-outline")}
+                size={20}
+                color={foreground}
+            />
+            <AppText variant="cell" color={tone === "neutral" ? foreground : "foreground"} className="flex-1 py-3">
+                {message}
+            </AppText>
+            {action && (
+                <Pressable
+                    role="button"
+                    disabled={action.isDisabled}
+                    onPress={action.onPress}
+                    className={`min-h-11 max-w-[40%] min-w-11 items-center justify-center px-1 ${action.isDisabled ? "opacity-40" : "active:opacity-60"}`}
+                >
+                    <AppText variant="bodyStrong" color={tone === "neutral" ? "primary" : foreground}>
+                        {action.label}
+                    </AppText>
+                </Pressable>
+            )}
+        </View>
+    );
+}

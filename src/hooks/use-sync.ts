@@ -1,0 +1,59 @@
+import { useMutation, useQuery, useQueryClient, type QueryKey, type UseQueryOptions } from "@tanstack/react-query";
+
+import { useSession } from "@/context/session-context";
+import { useRecords } from "@/hooks/use-records";
+import type { Session } from "@/sync/session-manager";
+import { downloadLibrary, synchronize } from "@/sync/synchronize";
+
+const SYNC_INTERVAL_MS = 120_000;
+const RETRY_COUNT = 6;
+
+function getSyncQueryKey(session: Session): QueryKey {
+    return [session.store.ownerId, "sync"];
+}
+
+// With the "online" network mode, retries back off exponentially and pause while the phone is offline.
+function getBackgroundOptions(session: Session): Omit<UseQueryOptions<null>, "queryKey"> {
+    return {
+        enabled: session.status === "signedIn",
+        networkMode: "online",
+        refetchOnReconnect: true,
+        refetchInterval: SYNC_INTERVAL_MS,
+        retry: RETRY_COUNT,
+    };
+}
+
+/** Keeps the store and the server in step: at launch, on reconnect, on returning to the app and periodically. */
+export function useBackgroundSync(): void {
+    const session = useSession();
+    const documentIds = useRecords(session.store.documents).map((document) => document.id);
+    useQuery({
+        ...getBackgroundOptions(session),
+        queryKey: getSyncQueryKey(session),
+        queryFn: () => synchronize(session).then(() => null),
+    });
+    useQuery({
+        ...getBackgroundOptions(session),
+        queryKey: [session.store.ownerId, "library-download", documentIds.length],
+        queryFn: () => downloadLibrary(session, documentIds).then(() => null),
+        gcTime: 0,
+    });
+}
+
+/** Returns a function that starts a synchronization; call it after each change to the store that the server needs. */
+export function useRequestSync(): () => void {
+    const session = useSession();
+    const queryClient = useQueryClient();
+    return () => {
+        const filters = { queryKey: getSyncQueryKey(session) };
+        // A run in progress may have passed the change already, so it must not stand in for the new one.
+        void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
+    };
+}
+
+/** Returns the props of a pull-to-refresh list. */
+export function useRefresh(): { refreshing: boolean; onRefresh?: () => void } {
+    const session = useSession();
+    const { isPending, mutate } = useMutation({ mutationFn: () => synchronize(session) });
+    return { refreshing: isPending, onRefresh: session.status === "signedIn" ? () => mutate() : undefined };
+}
