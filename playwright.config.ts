@@ -1,0 +1,5 @@
+import { defineConfig } from "@playwright/test";
+
+import { sharedConfig } from "./e2e/support/config";
+
+export default defineConfig(sharedConfig, { testDir: "e2e", testIgnore: "**/screenshots/**" });

@@ -1,0 +1,13 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { onlineManager } from "@tanstack/react-query";
+import { configure } from "@testing-library/react-native";
+
+import { initializeI18n } from "@/locales/i18n";
+
+configure({ asyncUtilTimeout: 10_000 });
+initializeI18n();
+
+beforeEach(async () => {
+    await AsyncStorage.clear();
+    onlineManager.setOnline(true);
+});
