@@ -1,0 +1,40 @@
+import { t } from "i18next";
+import type { ReactNode } from "react";
+
+import { AppText } from "@/components/ui/AppText";
+import { useSession } from "@/context/session-context";
+import { useQuota } from "@/hooks/use-quota";
+import { useRecords } from "@/hooks/use-records";
+import type { Quota } from "@/models/plan";
+import { formatDayAndMonth } from "@/utils/format";
+
+function describeCharge(count: number, { limit, remainingCount, resetsAt }: Quota): string {
+    if (count > limit) {
+        return t("quota.exceedsPlan", { count, limit });
+    }
+    if (count <= remainingCount || resetsAt === null) {
+        return t("quota.charge", { count, limit });
+    }
+    const date = formatDayAndMonth(resetsAt);
+    return remainingCount === 0
+        ? t("quota.exhausted", { date })
+        : t("quota.insufficient", { count, remaining: remainingCount, date });
+}
+
+/** Tells what an AI action on `documentIds` takes from the quota, or nothing if it is free of charge. */
+export function QuotaNote({ documentIds }: { documentIds: string[] }): ReactNode {
+    const quota = useQuota();
+    const documents = useRecords(useSession().store.documents);
+    const uncountedCount = documents.filter(
+        ({ id, countedInQuota }) => !countedInQuota && documentIds.includes(id),
+    ).length;
+    if (!quota || uncountedCount === 0) {
+        return null;
+    }
+    const color = uncountedCount > quota.remainingCount ? "warning" : "foregroundSecondary";
+    return (
+        <AppText variant="meta" color={color} className="text-center">
+            {describeCharge(uncountedCount, quota)}
+        </AppText>
+    );
+}
