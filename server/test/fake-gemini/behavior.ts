@@ -49,6 +49,10 @@ export const fakeGeminiBehaviorSchema = z.strictObject({
     /** A faulty segment gets one of these at random. */
     segmentFaults: z.array(z.enum(SEGMENT_FAULTS)).default([]),
     segmentFaultRate: rateSchema.default(1),
+    /** Segments are correct again after this many faults. */
+    maxSegmentFaultCount: countSchema.optional(),
+    /** This many requests use terms without reporting them for the glossary. */
+    reportTermsAfterCalls: countSchema.default(0),
     /** Renders a term differently on each call, unless the request's glossary fixes it. */
     driftTerms: z.boolean().default(false),
 

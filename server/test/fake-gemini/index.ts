@@ -6,13 +6,15 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { fakeGeminiBehaviorSchema, type Failure, type FakeGeminiBehavior, type ResolvedBehavior } from "./behavior.js";
 import { chatResponders } from "./chat-responders.js";
 import { createRandom, pickRandomItem } from "./random.js";
-import type { Responders } from "./responder.js";
+import type { ResponderContext, Responders } from "./responder.js";
+import { summaryResponders } from "./summary-responders.js";
+import { translationResponders } from "./translation-responders.js";
 import { interactionRequestSchema, sendError, sendFailure, sendInteraction } from "./wire-format.js";
 
 export { fakeGeminiBehaviorSchema, type FakeGeminiBehavior };
 
 const INTERACTIONS_PATH = "/v1beta/interactions";
-const RESPONDERS: Responders = { ...chatResponders };
+const RESPONDERS: Responders = { ...translationResponders, ...summaryResponders, ...chatResponders };
 
 export interface RecordedRequest {
     /** The `title` of the response schema. */
@@ -20,6 +22,8 @@ export interface RecordedRequest {
     input: string;
     systemInstruction: string;
     failure: Failure | undefined;
+    /** Neither answered nor aborted. */
+    isOpen: boolean;
 }
 
 export interface FakeGemini {
@@ -36,7 +40,7 @@ interface State {
     requests: RecordedRequest[];
     /** How often each input was received, so that a repeated request draws new random numbers. */
     countsByInput: Map<string, number>;
-    failureCount: number;
+    counts: ResponderContext["counts"] & { failureCount: number };
 }
 
 /** Starts an HTTP server on loopback that speaks Gemini's Interactions protocol. */
@@ -69,7 +73,7 @@ function createState(behavior: FakeGeminiBehavior): State {
         behavior: fakeGeminiBehaviorSchema.parse(behavior),
         requests: [],
         countsByInput: new Map(),
-        failureCount: 0,
+        counts: { callCount: 0, failureCount: 0, segmentFaultCount: 0 },
     };
 }
 
@@ -88,12 +92,15 @@ async function handleRequest(state: State, request: IncomingMessage, response: S
         throw new Error(`No responder for response schema title "${task}"`);
     }
 
-    const { behavior } = state;
+    const { behavior, counts } = state;
+    counts.callCount++;
     const delay = sleep(behavior.delayMs);
     const random = createRequestRandom(state, input);
     const failure = chooseFailure(state, input, random);
-    state.requests.push({ task, input, systemInstruction, failure });
-    const outputText = JSON.stringify(respond({ input, systemInstruction, behavior, random }));
+    const record = { task, input, systemInstruction, failure, isOpen: true };
+    state.requests.push(record);
+    response.once("close", () => (record.isOpen = false));
+    const outputText = JSON.stringify(respond({ input, systemInstruction, behavior, random, counts }));
     await delay;
 
     if (failure) {
@@ -110,12 +117,12 @@ function createRequestRandom(state: State, input: string): () => number {
 
 function chooseFailure(state: State, input: string, random: () => number): Failure | undefined {
     const { failures, failureRate, failAfterCalls, failOnText, maxFailureCount = Infinity } = state.behavior;
-    if (state.requests.length < failAfterCalls || state.failureCount >= maxFailureCount) {
+    if (state.counts.callCount <= failAfterCalls || state.counts.failureCount >= maxFailureCount) {
         return undefined;
     }
     const failure = input.includes(failOnText) ? pickRandomItem(failures, random, failureRate) : undefined;
     if (failure) {
-        state.failureCount++;
+        state.counts.failureCount++;
     }
     return failure;
 }

@@ -1,0 +1,73 @@
+import type { Section } from "../documents/schemas.js";
+import { loadCheckpoints, saveGlossaryEntries, saveResultSections } from "../results/content.js";
+import { ResultCheckpoint, ResultSectionRow } from "../results/model.js";
+import { commitResult, type ResultRun } from "../results/run.js";
+import { rebuildSection, type TranslatedSegment } from "./segments.js";
+import type { TranslatedChunk } from "./translate-batch.js";
+
+/** What a translation has committed, as far as the next commit depends on it. */
+export interface Progress {
+    completedCount: number;
+    glossarySize: number;
+    /** The translations of the first segments of a Section that spans chunks. */
+    partialTranslations: TranslatedSegment[];
+}
+
+/** Returns the Sections that are left to translate: the stale ones, then those after the last committed one. */
+export async function listRemainingSections({ result, sections }: ResultRun): Promise<Section[]> {
+    const where = { resultId: result.id };
+    const staleRows = await ResultSectionRow.findAll({
+        attributes: ["order"],
+        where: { ...where, isStale: true },
+        raw: true,
+    });
+    const staleOrders = new Set(staleRows.map(({ order }) => order));
+    const lastOrder = (await ResultSectionRow.max<number | null, ResultSectionRow>("order", { where })) ?? -1;
+    return sections.filter(({ order }) => order > lastOrder || staleOrders.has(order));
+}
+
+/** Returns the committed translations of the first remaining Section's segments. */
+export async function loadPartialTranslations({ result }: ResultRun): Promise<TranslatedSegment[]> {
+    const checkpoints = await loadCheckpoints<TranslatedSegment[]>(result.id);
+    return [...checkpoints.values()].flat();
+}
+
+/** Stores the chunk's completed Sections, its new terms and its part of an unfinished Section in one transaction. */
+export async function commitChunk(run: ResultRun, progress: Progress, chunk: TranslatedChunk): Promise<Progress> {
+    const { id: resultId, targetLanguage, totalCount } = run.result;
+    const { partialTranslations: earlierTranslations } = progress;
+    const hasCompletedSection = chunk.completedSections.length > 0;
+
+    const sections = chunk.completedSections.map((section, index) => {
+        const translations = chunk.translations.filter((_, position) => chunk.segments[position]?.section === section);
+        return rebuildSection(
+            section,
+            index === 0 ? [...earlierTranslations, ...translations] : translations,
+            targetLanguage,
+        );
+    });
+    const unfinishedTranslations = chunk.translations.filter(
+        (_, position) => !chunk.completedSections.some((section) => section === chunk.segments[position]?.section),
+    );
+    const keptTranslations = hasCompletedSection ? [] : earlierTranslations;
+    // Sections that the final audit translates again are counted already.
+    const completedCount = Math.min(progress.completedCount + sections.length, totalCount);
+
+    await run.context.database.transaction(async (transaction) => {
+        const result = await commitResult(run, { completedCount }, transaction);
+        await saveResultSections(result, sections, transaction);
+        await saveGlossaryEntries(result, chunk.newTerms, progress.glossarySize, transaction);
+        if (hasCompletedSection && earlierTranslations.length > 0) {
+            await ResultCheckpoint.destroy({ where: { resultId }, transaction });
+        }
+        if (unfinishedTranslations.length > 0) {
+            const checkpoint = { resultId, position: keptTranslations.length, content: unfinishedTranslations };
+            await ResultCheckpoint.create(checkpoint, { returning: false, transaction });
+        }
+    });
+    return {
+        completedCount,
+        glossarySize: progress.glossarySize + chunk.newTerms.length,
+        partialTranslations: [...keptTranslations, ...unfinishedTranslations],
+    };
+}

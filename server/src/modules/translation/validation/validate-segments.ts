@@ -1,0 +1,62 @@
+import type { GlossaryEntry, SectionWarning } from "../../results/schemas.js";
+import { findIgnoredTerms } from "../glossary.js";
+import type { LanguagePair } from "../language-pair.js";
+import type { TranslatedSegment } from "../segments.js";
+import { findMisalignedIndexes, type TextPair } from "./alignment.js";
+import { hasPlausibleLength } from "./length.js";
+import { findChangedNumbers } from "./numbers.js";
+import { canStayUnchanged } from "./unchanged.js";
+
+/** What the model returned for one segment. */
+export interface SegmentOutput extends TextPair {
+    /** The model declared that the segment needs no translation. */
+    isUnchanged: boolean;
+}
+
+/** Validates the segments of one response, in their order. A segment without a translation keeps its source text. */
+export function validateSegments(outputs: SegmentOutput[], languages: LanguagePair): TranslatedSegment[] {
+    const misalignedIndexes = findMisalignedIndexes(outputs);
+    return outputs.map((output, index) => {
+        const { sourceText, translatedText } = output;
+        if (!hasWord(translatedText) || translatedText === sourceText) {
+            const isAccepted =
+                (output.isUnchanged || translatedText === sourceText) &&
+                canStayUnchanged(sourceText, output.isUnchanged, languages);
+            return { text: sourceText, warnings: isAccepted ? [] : [{ code: "untranslated", values: [] }] };
+        }
+        return { text: translatedText, warnings: listWarnings(output, misalignedIndexes.has(index), languages) };
+    });
+}
+
+/** Returns the warnings of `translation`, with one more if it ignores an entry of `glossary`. */
+export function listWarningsWithTerms(
+    sourceText: string,
+    translation: TranslatedSegment,
+    glossary: GlossaryEntry[],
+    targetLanguage: string,
+): SectionWarning[] {
+    if (translation.text === sourceText) {
+        return translation.warnings;
+    }
+    const values = findIgnoredTerms(glossary, sourceText, translation.text, targetLanguage);
+    return values.length > 0 ? [...translation.warnings, { code: "term_mismatch", values }] : translation.warnings;
+}
+
+function hasWord(text: string): boolean {
+    return /[\p{L}\p{N}]/u.test(text);
+}
+
+function listWarnings(pair: TextPair, isMisaligned: boolean, languages: LanguagePair): SectionWarning[] {
+    if (isMisaligned) {
+        return [{ code: "misaligned", values: [] }];
+    }
+    const warnings: SectionWarning[] = [];
+    if (!hasPlausibleLength(pair.sourceText, pair.translatedText)) {
+        warnings.push({ code: "length_mismatch", values: [] });
+    }
+    const changedNumbers = findChangedNumbers(pair.sourceText, pair.translatedText, languages);
+    if (changedNumbers.length > 0) {
+        warnings.push({ code: "number_mismatch", values: changedNumbers });
+    }
+    return warnings;
+}

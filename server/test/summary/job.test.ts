@@ -1,0 +1,112 @@
+import { describe, expect, it } from "vitest";
+import type { Section } from "../../src/modules/documents/schemas.js";
+import { startResultHarness } from "../results/harness.js";
+import { buildSections } from "../support/factories.js";
+import { buildContract } from "../translation/contract.js";
+
+const { gemini, startSummary, waitUntilFinished, sendAction, getQuotaUsed } = await startResultHarness();
+
+async function summarize(sections: Section[], body: object = {}) {
+    return waitUntilFinished(await startSummary(sections, body));
+}
+
+/** Builds one Section of about 2,000 characters for each page. */
+function buildBook(pageCount: number): Section[] {
+    return buildSections(
+        Array.from({ length: pageCount }, (_, index) => ({
+            page: index + 1,
+            text: `Finding ${index + 1} is stated on this page. ${"Further detail follows. ".repeat(82)}`,
+        })),
+    );
+}
+
+async function interruptSummary() {
+    gemini.setBehavior({ failures: ["payment_required"], failOnText: "Finding 300 " });
+    const started = await startSummary(buildBook(500));
+    const changes = await waitUntilFinished(started);
+    gemini.setBehavior({});
+    return { started, changes };
+}
+
+describe("a document that fits one call", () => {
+    it("gets an overview and key points that link to their passages", async () => {
+        const source = buildSections([
+            { kind: "heading", level: 1, text: "Lease" },
+            { text: "The rent is due on the first day.", page: 2 },
+        ]);
+
+        const { sections } = await summarize(source, { targetLanguage: "fr" });
+
+        expect(sections).toMatchObject([
+            { order: 0, kind: "paragraph", sourceSectionIds: [] },
+            {
+                kind: "list",
+                text: "[fr] The rent is due on the first day.",
+                page: 2,
+                sourceSectionIds: [source[1]?.id],
+            },
+        ]);
+    });
+
+    it("takes a single call", async () => {
+        await summarize(buildContract(350_000));
+
+        expect(gemini.requests).toHaveLength(1);
+    });
+
+    it.each([
+        ["short", 4],
+        ["standard", 8],
+        ["detailed", 18],
+    ])("has, when %s, up to %i key points", async (length, keyPointCount) => {
+        const { sections } = await summarize(buildBook(30), { length });
+
+        expect(sections.filter(({ kind }) => kind === "list")).toHaveLength(keyPointCount);
+    });
+
+    it("is asked for again after unusable output", async () => {
+        gemini.setBehavior({ failures: ["garbage", "truncate"], maxFailureCount: 2 });
+
+        expect((await summarize(buildBook(2))).result.status).toBe("done");
+    });
+
+    it("fails rather than show a point with an invented citation", async () => {
+        gemini.setBehavior({ inventCitation: true });
+
+        expect(await summarize(buildBook(2))).toMatchObject({
+            result: { status: "failed", errorCode: "invalid_response" },
+            sections: [],
+        });
+    });
+});
+
+describe("a long document", () => {
+    it("is covered to its 1,000th page", async () => {
+        const { sections } = await summarize(buildBook(1000), { length: "short" });
+
+        expect(sections.at(-1)).toMatchObject({ page: 1000, text: "[de] Finding 1000 is stated on this page." });
+    });
+
+    it("keeps its other parts when one fails", async () => {
+        const { changes } = await interruptSummary();
+
+        expect(changes.result).toMatchObject({ status: "failed", completedCount: 2, totalCount: 3 });
+    });
+
+    it("repeats only the failed part on Retry", async () => {
+        const { started } = await interruptSummary();
+
+        await sendAction(started, "retry");
+
+        expect((await waitUntilFinished(started)).result).toMatchObject({ status: "done", completedCount: 3 });
+        expect(gemini.requests.filter(({ input }) => input.startsWith('{"passages"'))).toHaveLength(1);
+    });
+
+    it("does not charge quota again on Retry", async () => {
+        const { started } = await interruptSummary();
+
+        await sendAction(started, "retry");
+
+        expect(await getQuotaUsed(started.user)).toBe(1);
+    });
+});
