@@ -34,12 +34,19 @@
     margin: 0;
 }
 
+::selection {
+    background: var(--divider);
+    color: var(--foreground);
+}
+
 body {
     background: var(--canvas);
     color: var(--foreground);
     font:
-        1rem/1.45 system-ui,
+        1rem/1.45 -apple-system,
         Roboto,
+        "Segoe UI",
+        Arial,
         sans-serif;
     -webkit-tap-highlight-color: transparent;
 }

@@ -5,6 +5,7 @@ export type Environment = Record<string, string | undefined>;
 
 const countSchema = z.coerce.number().int().positive();
 const listSchema = z.string().transform((value) => value.split(",").map((item) => item.trim()));
+const addressRangeSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], "must be an IP address or CIDR range");
 
 const databaseSchema = z
     .object({
@@ -35,7 +36,7 @@ const httpSchema = z
     .object({
         HOST: z.string().default("0.0.0.0"),
         PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
-        TRUSTED_PROXIES: listSchema.default([]),
+        TRUSTED_PROXIES: listSchema.pipe(z.array(addressRangeSchema)).default([]),
         CORS_ORIGINS: listSchema.default([]),
         REDIRECT_URIS: listSchema.pipe(z.array(z.url())).default(["clearleaf://auth"]),
     })

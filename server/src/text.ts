@@ -5,7 +5,7 @@ const JSON_ESCAPE = /\\\\|\\ud[89ab][\da-f]{2}\\ud[c-f][\da-f]{2}|(\\u0000)|(\\u
 
 /** Removes NUL and replaces lone surrogates with U+FFFD, because PostgreSQL stores neither. */
 export function sanitizeText(text: string): string {
-    return text.replaceAll("\0", "").toWellFormed();
+    return text.toWellFormed().replaceAll("\0", "");
 }
 
 /** Applies the rules of {@link sanitizeText} to the escape sequences of unparsed JSON. */

@@ -58,7 +58,8 @@ function createCronItems(): RunnerOptions["parsedCronItems"] {
 }
 
 function createQueueLogger({ logger }: AppContext): Logger {
-    const levels = { error: "error", warning: "warn", info: "debug", debug: "trace" } as const;
+    // Its warnings advise one connection per concurrent job, which jobs that mostly wait for Gemini do not need.
+    const levels = { error: "error", warning: "debug", info: "debug", debug: "trace" } as const;
     return new Logger(() => (level, message) => logger[levels[level]](message));
 }
 

@@ -24,7 +24,7 @@ export function renderSignInPage(locale: Locale): string {
         <p class="hint">${messages.emailHint}</p>
         <label for="email">${messages.emailLabel}</label>
         <input id="email" type="email" autocomplete="email" autocapitalize="none" spellcheck="false"
-            enterkeyhint="send" maxlength="254" aria-describedby="email-feedback" required autofocus>
+            enterkeyhint="send" maxlength="254" aria-describedby="email-feedback" required>
         <p id="email-feedback" class="feedback" role="alert"></p>
         <button class="primary">${messages.sendButton}</button>
         <p class="note">${messages.privacyNote}</p>

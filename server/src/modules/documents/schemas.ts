@@ -3,6 +3,7 @@ import { languageTagSchema } from "../../languages.js";
 import { idSchema, MAX_INTEGER, timestampSchema } from "../../schemas.js";
 
 const MAX_TITLE_LENGTH = 120;
+const MAX_MARKER_LENGTH = 500;
 const EARLIEST_CREATION_DATE = new Date("1970-01-01T00:00:00Z");
 
 const sourceTypeSchema = z.enum(["pdf", "doc", "docx", "txt", "scan"]).meta({ id: "SourceType" });
@@ -17,7 +18,7 @@ export const sectionSchema = z
         order: z.int().min(0),
         kind: sectionKindSchema,
         level: z.int().min(1).max(MAX_INTEGER).optional(),
-        marker: z.string().optional(),
+        marker: z.string().max(MAX_MARKER_LENGTH).optional(),
         text: z.string(),
         tableCells: z.array(z.array(z.string())).optional(),
         page: pageSchema,
