@@ -8,11 +8,17 @@ import type { LanguageCode } from "@/models/api";
 import { needsChannelUpload } from "@/models/channel";
 import { needsUpload } from "@/models/document";
 import { isUnsent } from "@/models/message";
+import { getOriginalPath } from "@/storage/document-storage";
 import type { Store } from "@/storage/store";
 
-/** Counts the Documents whose original exists on this phone only; a failed Document is never uploaded. */
-function countLocalDocuments(store: Store): number {
-    return store.documents.getAll().filter(({ hasFile, hasSections }) => !hasFile || !hasSections).length;
+/** Counts the Documents that exist in full on this phone only, which includes failed ones: those are never uploaded. */
+async function countLocalDocuments(store: Store): Promise<number> {
+    const incompleteDocuments = store.documents.getAll().filter(({ hasFile, hasSections }) => !hasFile || !hasSections);
+    // A Document that another phone is still uploading has no original here.
+    const originalFlags = await Promise.all(
+        incompleteDocuments.map(({ id }) => store.files.exists(getOriginalPath(store, id))),
+    );
+    return originalFlags.filter(Boolean).length;
 }
 
 function hasPendingChanges(store: Store): boolean {
@@ -48,8 +54,8 @@ export function useSignOut(): () => Promise<void> {
         },
     });
 
-    function getLossWarning(): string | null {
-        const count = countLocalDocuments(store);
+    async function getLossWarning(): Promise<string | null> {
+        const count = await countLocalDocuments(store);
         if (count > 0) {
             return t("signOut.localDocuments", { count });
         }
@@ -57,7 +63,7 @@ export function useSignOut(): () => Promise<void> {
     }
 
     return async () => {
-        const warning = getLossWarning();
+        const warning = await getLossWarning();
         const isConfirmed = await confirm({
             title: t("signOut.title"),
             message: warning ?? t("signOut.message"),
