@@ -20,6 +20,15 @@ export interface ThreadRecord {
     draft: string;
 }
 
+/** The Document or Channel that a thread is about; they share the ID. */
+export interface ChatScope {
+    id: string;
+    kind: "document" | "channel";
+    title: string;
+    documentIds: string[];
+    isOnServer: boolean;
+}
+
 /** A question with its answer, which is null until the server has the question. */
 export interface Turn {
     question: MessageRecord;

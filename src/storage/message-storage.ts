@@ -1,5 +1,3 @@
-import { randomUUID } from "expo-crypto";
-
 import type { ThreadChanges } from "@/models/api";
 import { isUnsent, UNSENT_REVISION, type MessageRecord, type ThreadRecord } from "@/models/message";
 import type { Store } from "@/storage/store";
@@ -24,7 +22,7 @@ export function updateThread(store: Store, threadId: string, changes: Partial<Th
 }
 
 /** Stores a new question as failed, so that it offers Retry if the app stops before the server acknowledges it. */
-export async function addQuestion(store: Store, threadId: string, text: string, id = randomUUID()): Promise<string> {
+export async function addQuestion(store: Store, threadId: string, id: string, text: string): Promise<void> {
     // A phone whose clock is behind the server's must not sort the question before earlier ones.
     const time = getMessages(store, threadId).reduce(
         (latestTime, message) => Math.max(latestTime, Date.parse(message.createdAt) + 1),
@@ -45,7 +43,6 @@ export async function addQuestion(store: Store, threadId: string, text: string, 
         revision: UNSENT_REVISION,
         createdAt: new Date(time).toISOString(),
     });
-    return id;
 }
 
 /** Stores the Messages of one response and drops those that were cleared. Unsent questions stay. */

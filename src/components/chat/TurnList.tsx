@@ -1,0 +1,76 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View, type LayoutChangeEvent, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { TurnRow, type TurnContext } from "@/components/chat/TurnRow";
+import { IconButton } from "@/components/controls/IconButton";
+import type { Turn } from "@/models/message";
+
+/** Within this many points of its end, the list follows new answers and the keyboard. */
+const END_DISTANCE = 160;
+
+/** The virtualized history. It opens at the last question, and stays where it is while the user reads earlier ones. */
+export function TurnList({ turns, ...context }: TurnContext & { turns: Turn[] }): ReactNode {
+    const { t } = useTranslation();
+    const animated = !useReducedMotion();
+    const listRef = useRef<FlashListRef<Turn>>(null);
+    const heightRef = useRef(0);
+    const [initialIndex] = useState(turns.length - 1);
+    const [isNearEnd, setIsNearEnd] = useState(true);
+
+    const lastTurn = turns.at(-1);
+    const isSendingLastQuestion = context.questions.sendingIds.some((id) => id === lastTurn?.question.id);
+    // Scrolling to the question, not to the end, shows a long answer from its first line.
+    const revealLastTurn = useEffectEvent(() => {
+        if (isNearEnd || isSendingLastQuestion) {
+            void listRef.current?.scrollToIndex({ index: turns.length - 1, animated });
+        }
+    });
+    useEffect(() => {
+        // The list positions a changed row only after it has measured it.
+        const frameId = requestAnimationFrame(() => revealLastTurn());
+        return () => cancelAnimationFrame(frameId);
+    }, [lastTurn?.question.id, lastTurn?.answer?.status]);
+
+    function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+        const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
+        setIsNearEnd(contentSize.height - contentOffset.y - layoutMeasurement.height < END_DISTANCE);
+    }
+
+    function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+        if (layout.height < heightRef.current && isNearEnd) {
+            listRef.current?.scrollToEnd({ animated: false });
+        }
+        heightRef.current = layout.height;
+    }
+
+    return (
+        <View className="flex-1" onLayout={handleLayout}>
+            <FlashList
+                ref={listRef}
+                data={turns}
+                keyExtractor={(turn) => turn.question.id}
+                renderItem={({ item }) => <TurnRow turn={item} {...context} />}
+                initialScrollIndex={initialIndex}
+                onScroll={handleScroll}
+                keyboardDismissMode="on-drag"
+                keyboardShouldPersistTaps="handled"
+            />
+            {!isNearEnd && (
+                <View
+                    className="absolute right-4 bottom-3 rounded-full border border-divider bg-raised"
+                    style={{ boxShadow: "0 2px 6px rgba(0, 0, 0, 0.14)" }}
+                >
+                    <IconButton
+                        icon="arrow-down"
+                        size={20}
+                        label={t("chat.showLatest")}
+                        onPress={() => listRef.current?.scrollToEnd({ animated })}
+                    />
+                </View>
+            )}
+        </View>
+    );
+}
