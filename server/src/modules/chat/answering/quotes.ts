@@ -1,0 +1,61 @@
+import type { Section } from "../../documents/schemas.js";
+import { MAX_QUOTE_WORD_COUNT } from "../prompts/answer.js";
+import { CELL_SEPARATOR, getSectionText } from "../retrieval/passages.js";
+
+/** A letter or digit with its combining marks. Quotes are compared by these alone. */
+const SIGNIFICANT_CHARACTER = /[\p{L}\p{N}]\p{M}*/gu;
+
+const wordSegmenter = new Intl.Segmenter(undefined, { granularity: "word" });
+
+/**
+ * Looks for `quote` in a Section, ignoring case, spacing, punctuation and Unicode form. Returns the Section's own
+ * spelling of it, within one table cell and the word limit, so that the app finds it by an exact search.
+ */
+export function findQuote(section: Section, quote: string): string | undefined {
+    const text = getSectionText(section);
+    const trimmedQuote = quote.trim();
+    if (!trimmedQuote.match(SIGNIFICANT_CHARACTER)) {
+        return undefined;
+    }
+    const match = text.includes(trimmedQuote) ? trimmedQuote : findNormalizedMatch(text, trimmedQuote);
+    if (match === undefined) {
+        return undefined;
+    }
+    return truncateQuote(section.tableCells ? getLongestCell(match) : match);
+}
+
+/** Cuts a quote after its last allowed word, in any script. */
+export function truncateQuote(quote: string): string {
+    let wordCount = 0;
+    for (const { segment, index, isWordLike } of wordSegmenter.segment(quote)) {
+        if (isWordLike && ++wordCount === MAX_QUOTE_WORD_COUNT) {
+            return quote.slice(0, index + segment.length);
+        }
+    }
+    return quote;
+}
+
+function findNormalizedMatch(text: string, quote: string): string | undefined {
+    const haystack = normalizeText(text);
+    const needle = normalizeText(quote).text;
+    const offset = haystack.text.indexOf(needle);
+    return offset < 0 ? undefined : text.slice(haystack.starts[offset], haystack.ends[offset + needle.length - 1]);
+}
+
+/** Returns the comparable form of `text`, with the range in `text` that each of its code units came from. */
+function normalizeText(text: string): { text: string; starts: number[]; ends: number[] } {
+    const normalized = { text: "", starts: [] as number[], ends: [] as number[] };
+    for (const { 0: character, index } of text.matchAll(SIGNIFICANT_CHARACTER)) {
+        normalized.text += character.normalize("NFKD").toUpperCase();
+        while (normalized.starts.length < normalized.text.length) {
+            normalized.starts.push(index);
+            normalized.ends.push(index + character.length);
+        }
+    }
+    return normalized;
+}
+
+function getLongestCell(rows: string): string {
+    const cells = rows.split("\n").flatMap((row) => row.split(CELL_SEPARATOR));
+    return cells.reduce((longest, cell) => (cell.length > longest.length ? cell : longest));
+}

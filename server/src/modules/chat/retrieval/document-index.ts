@@ -1,0 +1,82 @@
+import type { Section } from "../../documents/schemas.js";
+import { splitIntoPassages } from "./passages.js";
+import { PostingsBuilder, type PostingsTable } from "./postings.js";
+import { splitWords } from "./terms.js";
+
+/** A passage's first words are its marker, run-in title or topic, so they count more than the rest. */
+const LEAD_WORD_COUNT = 8;
+const LEAD_WORD_FREQUENCY = 3;
+
+/** The least that a passage counts for, which bounds the size of the labels around very short Sections. */
+const MIN_PASSAGE_SIZE = 20;
+
+const MAX_UNSTYLED_HEADING_LENGTH = 80;
+const UNSTYLED_HEADING = /\p{L}{2}.*(?<![,;。，；])$/u;
+
+/** The unit of retrieval: a whole Section, or a part of a long one. */
+export interface Passage {
+    section: Section;
+    text: string;
+    /** The characters that the passage counts for in the context. */
+    size: number;
+    /** The nearest heading before the passage, as an index into `passages`. */
+    headingIndex: number | undefined;
+}
+
+/** The search index of one Document. It holds no statistics of a scope, so every scope can share it. */
+export interface DocumentIndex {
+    sections: readonly Section[];
+    passages: Passage[];
+    postings: PostingsTable;
+    /** The number of terms in each passage. */
+    termCounts: number[];
+    totalTermCount: number;
+    /** The sum of the passages' sizes. */
+    size: number;
+}
+
+/** Builds the search index of a Document's Sections, markers included. */
+export function buildDocumentIndex(sections: readonly Section[]): DocumentIndex {
+    const passages = createPassages(sections);
+    const builder = new PostingsBuilder();
+    const termCounts = passages.map(({ section, text }, passageIndex) => {
+        let termCount = 0;
+        splitWords(`${section.marker ?? ""} ${text}`).forEach((word, wordIndex) => {
+            termCount += builder.addWord(word, passageIndex, wordIndex < LEAD_WORD_COUNT ? LEAD_WORD_FREQUENCY : 1);
+        });
+        return termCount;
+    });
+    return {
+        sections,
+        passages,
+        postings: builder.build(),
+        termCounts,
+        totalTermCount: termCounts.reduce((total, termCount) => total + termCount, 0),
+        size: passages.reduce((total, passage) => total + passage.size, 0),
+    };
+}
+
+function createPassages(sections: readonly Section[]): Passage[] {
+    const passages: Passage[] = [];
+    let lastHeadingIndex: number | undefined;
+    for (const section of sections) {
+        let headingIndex = lastHeadingIndex;
+        if (isHeading(section)) {
+            headingIndex = undefined;
+            lastHeadingIndex = passages.length;
+        }
+        for (const text of splitIntoPassages(section)) {
+            const size = Math.max(text.length + (section.marker?.length ?? 0), MIN_PASSAGE_SIZE);
+            passages.push({ section, text, size, headingIndex });
+        }
+    }
+    return passages;
+}
+
+/** Plain text and many contracts mark no headings, so a short paragraph that does not run on counts as one. */
+function isHeading({ kind, text }: Section): boolean {
+    if (kind !== "paragraph") {
+        return kind === "heading";
+    }
+    return text.length < MAX_UNSTYLED_HEADING_LENGTH && UNSTYLED_HEADING.test(text);
+}

@@ -1,0 +1,46 @@
+import { LRUCache } from "lru-cache";
+import type { Document } from "../../documents/model.js";
+import { assertHasSections } from "../../documents/ownership.js";
+import { loadSections } from "../../documents/sections.js";
+import { buildDocumentIndex, type DocumentIndex } from "./document-index.js";
+
+const CACHE_SIZE_BYTES = 256 * 1024 * 1024;
+/** Also bounds how long a deleted Document's text stays in a worker's memory. */
+const CACHE_TTL_MS = 10 * 60_000;
+
+const BYTES_PER_CHARACTER = 2;
+const BYTES_PER_TERM = 80;
+const BYTES_PER_PASSAGE = 300;
+
+/** Keyed by the hash of the Sections, so an entry cannot be stale. */
+const indexCache = new LRUCache<string, DocumentIndex>({
+    maxSize: CACHE_SIZE_BYTES,
+    sizeCalculation: estimateIndexBytes,
+    ttl: CACHE_TTL_MS,
+    ttlAutopurge: true,
+    updateAgeOnGet: true,
+});
+
+/** Returns a Document's search index, from the cache if it was used recently. */
+export async function loadDocumentIndex(document: Document): Promise<DocumentIndex> {
+    assertHasSections(document);
+    const cachedIndex = indexCache.get(document.sectionsHash);
+    if (cachedIndex) {
+        return cachedIndex;
+    }
+    const sections = await loadSections(document);
+    // A concurrent question may have built the index while the Sections were loading.
+    const index = indexCache.get(document.sectionsHash) ?? buildDocumentIndex(sections);
+    indexCache.set(document.sectionsHash, index);
+    return index;
+}
+
+/** Estimates the memory that an index retains, its Sections included. */
+export function estimateIndexBytes({ postings, passages, size }: DocumentIndex): number {
+    return (
+        postings.values.byteLength +
+        postings.idByTerm.size * BYTES_PER_TERM +
+        passages.length * BYTES_PER_PASSAGE +
+        size * BYTES_PER_CHARACTER
+    );
+}

@@ -1,0 +1,120 @@
+import type { Section } from "../documents/schemas.js";
+import type { ResultResponse, ResultSection, SectionWarning } from "../results/schemas.js";
+import { getLabels, type Labels } from "./labels.js";
+import { html, type Markup } from "./markup.js";
+import type { PdfSource } from "./pdf-renderer.js";
+import { renderSection } from "./section-html.js";
+import { buildStylesheet } from "./stylesheet.js";
+import { getTextDirection, getTextStyle, renderStyleAttributes, type TextStyle } from "./text-style.js";
+
+export interface ExportContent {
+    title: string;
+    kind: ResultResponse["kind"];
+    sourceLanguage: string | null;
+    targetLanguage: string;
+    createdAt: Date;
+    sections: ResultSection[];
+    /** The Document's own Sections, for a bilingual translation. */
+    originalSections?: readonly Section[];
+    locale?: string;
+}
+
+interface Layout extends ExportContent {
+    labels: Labels;
+    labelStyle: TextStyle;
+    sourceStyle: TextStyle;
+    targetStyle: TextStyle;
+}
+
+/** Lays out a translation or a summary for printing. */
+export async function buildPdfSource(content: ExportContent): Promise<PdfSource> {
+    const labels = getLabels(content.locale);
+    const labelStyle = getTextStyle(labels.locale);
+    const sourceStyle = getTextStyle(content.sourceLanguage);
+    const targetStyle = getTextStyle(content.targetLanguage);
+    const layout: Layout = { ...content, labels, labelStyle, sourceStyle, targetStyle };
+
+    const { source } = html`<!doctype html>
+        <html lang="${content.targetLanguage}">
+            <meta charset="utf-8" />
+            <title>${content.title} – ${labels[content.kind]}</title>
+            <link rel="stylesheet" href="/styles.css" />
+            <body class="${content.originalSections && "bilingual"}" ${renderStyleAttributes(targetStyle)}>
+                ${renderHeader(layout)}
+                ${content.kind === "summary" ? renderSummary(layout) : renderTranslation(layout)}
+            </body>
+        </html>`;
+    const scripts = [labelStyle, sourceStyle, targetStyle].map(({ script }) => script);
+    return { html: source, css: await buildStylesheet(source, scripts) };
+}
+
+function renderHeader(layout: Layout): Markup {
+    const { title, kind, labels, createdAt, sourceStyle, targetStyle } = layout;
+    const hasSourceLanguage = kind === "translation" && layout.sourceLanguage !== null;
+    const styles = hasSourceLanguage ? [sourceStyle, targetStyle] : [targetStyle];
+    const languages = styles.map((style) => getLanguageName(style, labels)).join(" → ");
+    const date = createdAt.toLocaleDateString(labels.locale, { dateStyle: "long", timeZone: "UTC" });
+    // The title is not translated, so it is set in the Document's own language.
+    return html`<header>
+        ${renderLabel(layout, "caption", labels[kind])}
+        <h1 class="title" dir="${getTextDirection(title, sourceStyle)}" ${renderStyleAttributes(sourceStyle)}>
+            ${title}
+        </h1>
+        ${renderLabel(layout, "", [languages, date, labels.credit].join(" · "))}
+    </header>`;
+}
+
+function renderSummary(layout: Layout): Markup[] {
+    const { sections, labels, labelStyle, targetStyle } = layout;
+    const firstKeyPoint = sections.find(({ kind }) => kind === "list");
+    return sections.map((section) => {
+        // prettier-ignore
+        const citation = html` <bdi class="label citation" ${renderStyleAttributes(labelStyle)}>${labels.formatPage(section.page)}</bdi>`;
+        return html`${section === firstKeyPoint && renderLabel(layout, "caption key-points", labels.keyPoints)}
+            <div class="row ${section.kind}">
+                ${renderSection(section, targetStyle, section.kind === "list" ? citation : undefined)}
+            </div>`;
+    });
+}
+
+function renderTranslation(layout: Layout): Markup {
+    const { sections, labels, originalSections } = layout;
+    const columnCaptions = html`<div class="row">
+        ${[labels.original, labels.translation].map((text) => renderLabel(layout, "caption", text))}
+    </div>`;
+    const rows = sections.map((section, index) => {
+        const startsPage = section.page !== (sections[index - 1]?.page ?? 1);
+        return html`<div class="row ${section.kind}">
+            ${renderOriginal(layout, originalSections?.[section.order])}
+            <div>${renderSection(section, layout.targetStyle)}${renderWarnings(layout, section.warnings)}</div>
+            ${startsPage && renderLabel(layout, "page-reference", labels.formatPage(section.page))}
+        </div>`;
+    });
+    return html`${originalSections && columnCaptions}${rows}`;
+}
+
+function renderOriginal({ sourceStyle }: Layout, section: Section | undefined): Markup | undefined {
+    return (
+        section &&
+        html`<div class="original" ${renderStyleAttributes(sourceStyle)}>${renderSection(section, sourceStyle)}</div>`
+    );
+}
+
+/** The reader of a PDF cannot tap a warning, so it is printed under its Section. */
+function renderWarnings(layout: Layout, warnings: SectionWarning[]): Markup | undefined {
+    if (warnings.length === 0) {
+        return undefined;
+    }
+    const isUntranslated = warnings.some(({ code }) => code === "untranslated" || code === "blocked");
+    const note = isUntranslated ? layout.labels.notTranslated : layout.labels.checkOriginal;
+    const values = warnings.flatMap((warning) => warning.values);
+    return renderLabel(layout, "warning", [note, ...values].join(" · "));
+}
+
+function renderLabel({ labelStyle }: Layout, className: string, text: string): Markup {
+    return html`<p class="label ${className}"><bdi ${renderStyleAttributes(labelStyle)}>${text}</bdi></p>`;
+}
+
+function getLanguageName({ language }: TextStyle, { locale }: Labels): string {
+    return new Intl.DisplayNames(locale, { type: "language" }).of(new Intl.Locale(language).baseName) ?? language;
+}
