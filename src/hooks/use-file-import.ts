@@ -1,0 +1,50 @@
+import { useEffect, useEffectEvent, useState } from "react";
+
+import { useIntakeJob, type IntakeJobState } from "@/hooks/use-intake-job";
+import type { PickedFile } from "@/models/picked-file";
+import type { RecognitionScript } from "@/models/recognition-script";
+import { importFile } from "@/services/intake/import-file";
+
+/** An import that waits to be told the script of `pageCount` pages; null skips them. */
+export interface ScriptRequest {
+    pageCount: number;
+    respond(script: RecognitionScript | null): void;
+}
+
+interface FileImport extends Pick<IntakeJobState, "progress" | "error" | "document"> {
+    scriptRequest: ScriptRequest | null;
+    /** Starts again, with the last password. */
+    retry(): void;
+    submitPassword(password: string): void;
+}
+
+/** Imports `file`, starting when the caller mounts. */
+export function useFileImport(file: PickedFile): FileImport {
+    const { progress, error, document, isRunning, start } = useIntakeJob();
+    const [attempt, setAttempt] = useState<{ password?: string }>({});
+    const [scriptRequest, setScriptRequest] = useState<ScriptRequest | null>(null);
+
+    function requestScript(pageCount: number): Promise<RecognitionScript | null> {
+        return new Promise((resolve) => {
+            const respond: ScriptRequest["respond"] = (script) => {
+                setScriptRequest(null);
+                resolve(script);
+            };
+            setScriptRequest({ pageCount, respond });
+        });
+    }
+
+    const startImport = useEffectEvent((password?: string) =>
+        start((job) => importFile({ ...job, file, password, requestScript })),
+    );
+    useEffect(() => startImport(attempt.password), [attempt]);
+
+    return {
+        progress,
+        error,
+        document,
+        scriptRequest: isRunning ? scriptRequest : null,
+        retry: () => setAttempt({ ...attempt }),
+        submitPassword: (password) => setAttempt({ password }),
+    };
+}

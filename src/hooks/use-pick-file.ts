@@ -1,0 +1,33 @@
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { useOverlays } from "@/context/overlay-context";
+import { useServices } from "@/context/services-context";
+import type { PickedFile } from "@/models/picked-file";
+import { registerPickedFile } from "@/storage/picked-file-storage";
+
+/** Shows the Add screen for `file`. An Add screen that is already showing drops its file for this one. */
+export function openAddScreen(file: PickedFile): void {
+    router.navigate({ pathname: "/add", params: { fileKey: registerPickedFile(file) } });
+}
+
+/** Returns a function that opens the document picker and then the Add screen. */
+export function usePickFile(): () => void {
+    const { t } = useTranslation();
+    const { showToast } = useOverlays();
+    const { filePicker } = useServices();
+    const { mutate } = useMutation({
+        mutationFn: () => filePicker.pickDocument(),
+        onSuccess(file) {
+            if (file) {
+                openAddScreen(file);
+            }
+        },
+        onError(error) {
+            console.warn("Document picker failed", error);
+            showToast(t("add.pickerFailed"), "error");
+        },
+    });
+    return () => mutate();
+}
