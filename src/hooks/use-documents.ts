@@ -86,3 +86,12 @@ export function useDeleteDocument(document: DocumentRecord): (onConfirmed?: () =
         }
     };
 }
+
+/** Queues the upload of a Document again after the server refused it. */
+export function useRetryUpload(documentId: string): UseMutationResult<void, Error, void> {
+    const { store } = useSession();
+    return useMutation({
+        mutationFn: () => store.documents.update(documentId, () => ({ uploadErrorCode: null })),
+        onSuccess: useRequestSync(),
+    });
+}

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient, type QueryKey, type UseQueryOptions } from "@tanstack/react-query";
+import { useMutation, useQuery, useQueryClient, type UseQueryOptions } from "@tanstack/react-query";
 
 import { useSession } from "@/context/session-context";
 import { useRecords } from "@/hooks/use-records";
@@ -7,10 +7,6 @@ import { downloadLibrary, synchronize } from "@/sync/synchronize";
 
 const SYNC_INTERVAL_MS = 120_000;
 const RETRY_COUNT = 6;
-
-function getSyncQueryKey(session: Session): QueryKey {
-    return [session.store.ownerId, "sync"];
-}
 
 // With the "online" network mode, retries back off exponentially and pause while the phone is offline.
 function getBackgroundOptions(session: Session): Omit<UseQueryOptions<null>, "queryKey"> {
@@ -23,15 +19,19 @@ function getBackgroundOptions(session: Session): Omit<UseQueryOptions<null>, "qu
     };
 }
 
+function getSyncOptions(session: Session): UseQueryOptions<null> {
+    return {
+        ...getBackgroundOptions(session),
+        queryKey: [session.store.ownerId, "sync"],
+        queryFn: () => synchronize(session).then(() => null),
+    };
+}
+
 /** Keeps the store and the server in step: at launch, on reconnect, on returning to the app and periodically. */
 export function useBackgroundSync(): void {
     const session = useSession();
     const documentIds = useRecords(session.store.documents).map((document) => document.id);
-    useQuery({
-        ...getBackgroundOptions(session),
-        queryKey: getSyncQueryKey(session),
-        queryFn: () => synchronize(session).then(() => null),
-    });
+    useQuery(getSyncOptions(session));
     useQuery({
         ...getBackgroundOptions(session),
         queryKey: [session.store.ownerId, "library-download", documentIds.length],
@@ -45,7 +45,7 @@ export function useRequestSync(): () => void {
     const session = useSession();
     const queryClient = useQueryClient();
     return () => {
-        const filters = { queryKey: getSyncQueryKey(session) };
+        const filters = { queryKey: getSyncOptions(session).queryKey };
         // A run in progress may have passed the change already, so it must not stand in for the new one.
         void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
     };
@@ -56,4 +56,10 @@ export function useRefresh(): { refreshing: boolean; onRefresh?: () => void } {
     const session = useSession();
     const { isPending, mutate } = useMutation({ mutationFn: () => synchronize(session) });
     return { refreshing: isPending, onRefresh: session.status === "signedIn" ? () => mutate() : undefined };
+}
+
+/** Tells whether the first synchronization since launch or sign-in is under way and has not failed yet. */
+export function useIsFirstSyncRunning(): boolean {
+    const { isLoading, failureCount } = useQuery(getSyncOptions(useSession()));
+    return isLoading && failureCount === 0;
 }

@@ -1,8 +1,42 @@
-import { getData } from "@/api/client";
+import { randomUUID } from "expo-crypto";
+
+import { getData, withId } from "@/api/client";
+import type { paths } from "@/api/schema";
 import { isMissingResource } from "@/models/errors";
 import { isResultActive } from "@/models/result";
 import { removeResults, saveResultChanges } from "@/storage/result-storage";
+import { recordQuotaCharge } from "@/sync/account-sync";
 import type { Connection } from "@/sync/connection";
+import { uploadDocumentText } from "@/sync/document-upload";
+
+type StartPath = "/documents/{id}/translate" | "/documents/{id}/summarize";
+type StartOptions<Path extends StartPath> = Omit<
+    paths[Path]["post"]["requestBody"]["content"]["application/json"],
+    "id"
+>;
+
+export type ResultRequest =
+    | { kind: "translation"; options: StartOptions<"/documents/{id}/translate"> }
+    | { kind: "summary"; options: StartOptions<"/documents/{id}/summarize"> };
+
+/** Uploads the Document if the server lacks it, starts the requested Result and returns its ID. */
+export async function startResult(connection: Connection, documentId: string, request: ResultRequest): Promise<string> {
+    const { api, store } = connection;
+    const id = randomUUID();
+    await uploadDocumentText(connection, documentId);
+    const result = await getData(
+        request.kind === "translation"
+            ? api.POST("/documents/{id}/translate", { ...withId(documentId), body: { id, ...request.options } })
+            : api.POST("/documents/{id}/summarize", { ...withId(documentId), body: { id, ...request.options } }),
+    );
+    // The response carries no content, so the first poll must ask for all of it.
+    const emptyResult = { ...result, status: "queued" as const, revision: 0 };
+    await connection.runExclusive(`result:${id}`, () =>
+        saveResultChanges(store, { result: emptyResult, sections: [], glossary: null }),
+    );
+    await recordQuotaCharge(connection, [documentId]);
+    return id;
+}
 
 /** Fetches what has changed in a Result since the phone's revision, and drops it if the server has deleted it. */
 export function pullResult(connection: Connection, id: string): Promise<void> {

@@ -44,3 +44,10 @@ export function formatFileSize(sizeBytes: number): string {
 export function joinMetadata(parts: (string | null | undefined | false)[]): string {
     return parts.filter(Boolean).join(" · ");
 }
+
+/** Formats ascending integers with runs shortened, such as "2, 5–8". */
+export function formatNumberRanges(numbers: number[]): string {
+    const starts = numbers.filter((value, index) => numbers[index - 1] !== value - 1);
+    const ends = numbers.filter((value, index) => numbers[index + 1] !== value + 1);
+    return starts.map((start, index) => (start === ends[index] ? `${start}` : `${start}–${ends[index]}`)).join(", ");
+}

@@ -13,3 +13,8 @@ export function goBack(): void {
 export function openPassage(documentId: string, order: number, quote?: string): void {
     router.push({ pathname: "/documents/[id]", params: { id: documentId, order, quote: quote ?? "" } });
 }
+
+/** Opens the original of one page of a PDF or a scan. */
+export function openOriginalPage(documentId: string, page: number): void {
+    router.push({ pathname: "/documents/[id]/pages/[page]", params: { id: documentId, page } });
+}

@@ -3,7 +3,9 @@ export interface TextRange {
     end: number;
 }
 
-const NON_ASCII_PATTERN = /[^\0-\x7f]/g;
+// Only these ranges hold characters that fold; skipping the rest keeps a long Russian or Chinese text fast.
+const FOLDABLE_PATTERN =
+    /[\u00a0-\u0390\u03ac-\u03b0\u03c2\u03ca-\u03ce\u0451\u0591-\u05c7\u0622-\u0626\u064b-\u065f\u1e00-\u209f\ufb00-\uffef]/g;
 // Latin, Greek and Cyrillic accents, Hebrew points and Arabic vowel signs.
 const DIACRITIC_PATTERN = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g;
 const EQUIVALENTS: Record<string, string> = {
@@ -34,7 +36,7 @@ function foldCharacter(character: string): string {
 
 /** Returns `text` in a form that compares equal across case, accents, quote styles and line breaks. */
 export function foldText(text: string): string {
-    return text.toLowerCase().replace(NON_ASCII_PATTERN, foldCharacter).replaceAll("\n", " ");
+    return text.toLowerCase().replace(FOLDABLE_PATTERN, foldCharacter).replaceAll("\n", " ");
 }
 
 /** Returns the items of which `getText` contains every word of `query`, ignoring case and accents. */

@@ -1,0 +1,24 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListRow } from "@/components/controls/ListRow";
+import { useResultState } from "@/hooks/use-result-polling";
+import type { ResultRecord } from "@/models/result";
+import { formatRecentDate } from "@/utils/format";
+import { getResultName } from "@/utils/result-labels";
+
+/** A past or running Result in a Document's list. */
+export function ResultRow({ result }: { result: ResultRecord }): ReactNode {
+    const { t } = useTranslation();
+    const state = useResultState(result);
+    const unfinishedLabel = t(state === "active" ? "result.inProgress" : "result.unfinished");
+    return (
+        <ListRow
+            icon={result.kind === "translation" ? "language-outline" : "sparkles-outline"}
+            label={getResultName(result)}
+            value={state === "done" ? formatRecentDate(result.createdAt) : unfinishedLabel}
+            onPress={() => router.push({ pathname: "/results/[id]", params: { id: result.id } })}
+        />
+    );
+}

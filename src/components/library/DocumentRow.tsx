@@ -1,0 +1,66 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import { SwipeToDelete } from "@/components/controls/SwipeToDelete";
+import { TypeIcon } from "@/components/document/TypeIcon";
+import { DocumentStatus } from "@/components/library/DocumentStatus";
+import { AppText } from "@/components/ui/AppText";
+import { useDialogs } from "@/hooks/use-dialogs";
+import { useDeleteDocument, useRenameDocument } from "@/hooks/use-documents";
+import type { DocumentRecord } from "@/models/document";
+import type { ResultRecord } from "@/models/result";
+import { formatRecentDate, joinMetadata } from "@/utils/format";
+import { getDetectedLanguageName } from "@/utils/languages";
+
+/** A Library row. A swipe, a long press and a screen reader's actions each lead to Delete. */
+export function DocumentRow({ document, results }: { document: DocumentRecord; results: ResultRecord[] }): ReactNode {
+    const { t } = useTranslation();
+    const { showMenu } = useDialogs();
+    const renameDocument = useRenameDocument(document);
+    const deleteDocument = useDeleteDocument(document);
+    const metadata = joinMetadata([
+        t("common.pageCount", { count: document.pageCount }),
+        getDetectedLanguageName(document.detectedLanguage),
+        formatRecentDate(document.createdAt),
+    ]);
+
+    function openMenu(): void {
+        showMenu({
+            title: document.title,
+            items: [
+                { icon: "pencil-outline", label: t("document.rename"), onPress: renameDocument },
+                { icon: "trash-outline", label: t("common.delete"), isDestructive: true, onPress: deleteDocument },
+            ],
+        });
+    }
+
+    return (
+        <SwipeToDelete onDelete={deleteDocument}>
+            <Pressable
+                role="button"
+                onPress={() => router.push({ pathname: "/documents/[id]", params: { id: document.id } })}
+                onLongPress={openMenu}
+                accessibilityActions={[{ name: "delete", label: t("common.delete") }]}
+                onAccessibilityAction={() => deleteDocument()}
+                className="bg-canvas px-4 active:bg-surface"
+            >
+                <View className="flex-row items-center gap-3 border-b border-divider py-3.5">
+                    <TypeIcon sourceType={document.sourceType} />
+                    <View className="flex-1 gap-0.5">
+                        <AppText variant="rowTitle" numberOfLines={2} style={{ textAlign: "left" }}>
+                            {document.title}
+                        </AppText>
+                        <AppText variant="meta" color="foregroundSecondary">
+                            {metadata}
+                        </AppText>
+                        <View className="flex-row flex-wrap gap-1.5 pt-1">
+                            <DocumentStatus document={document} results={results} />
+                        </View>
+                    </View>
+                </View>
+            </Pressable>
+        </SwipeToDelete>
+    );
+}
