@@ -1,7 +1,8 @@
 import type { ExtractedSection } from "../sections";
-import { findBodyStyle } from "./document/body-style";
-import { joinContinuations } from "./document/continuations";
+import { findBodyStyle, findProseStyle } from "./document/body-style";
 import { createSections } from "./document/create-sections";
+import { joinParagraphs } from "./document/join-paragraphs";
+import { joinTables } from "./document/join-tables";
 import { assignHeadingLevels, assignListDepths } from "./document/levels";
 import { assignRoles } from "./document/roles";
 import { removeRunningText } from "./document/running-text";
@@ -17,9 +18,11 @@ export function analyzeLayout(pages: LayoutPage[]): ExtractedSection[] {
         return [];
     }
     const cleanPages = pages.map((page) => normalizeDirection({ ...page, spans: cleanSpans(page.spans) }));
-    const body = findBodyStyle(cleanPages);
-    const blocks = removeRunningText(cleanPages, body.fontSize).flatMap((page) =>
-        assignRoles(readTaggedBlocks(page, body.fontSize) ?? segmentPage(page, body.fontSize), body),
+    const overallStyle = findBodyStyle(cleanPages.flatMap((page) => page.spans));
+    const blocksByPage = removeRunningText(cleanPages, overallStyle.fontSize).map(
+        (page) => readTaggedBlocks(page, overallStyle.fontSize) ?? segmentPage(page, overallStyle.fontSize),
     );
-    return createSections(assignListDepths(assignHeadingLevels(joinContinuations(blocks))));
+    const bodyStyle = findProseStyle(blocksByPage.flat(), overallStyle);
+    const blocks = blocksByPage.flatMap((pageBlocks) => assignRoles(pageBlocks, bodyStyle));
+    return createSections(assignListDepths(assignHeadingLevels(joinParagraphs(joinTables(blocks)))));
 }

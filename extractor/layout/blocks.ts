@@ -29,6 +29,8 @@ export interface Table extends Box {
     /** Rectangular. */
     rows: Cell[][];
     sourceIndex: number;
+    /** The distance of each column from the table's left edge, when rulings mark the columns. */
+    columnOffsets?: number[];
 }
 
 export interface TableBlock extends Table {
@@ -37,8 +39,15 @@ export interface TableBlock extends Table {
 
 export type Block = TextBlock | TableBlock;
 
-/** What a page's columns are made of: text fragments, and tables that are already recognized. */
-export type PageItem = Line | Table;
+/** The labels inside a chart or a diagram. */
+export interface Figure extends Box {
+    kind: "figure";
+    lines: Line[];
+    sourceIndex: number;
+}
+
+/** What a page's columns are made of: text fragments, and the tables and figures that are already recognized. */
+export type PageItem = Line | Table | Figure;
 
 const FLOAT_ROLES: ReadonlySet<TextRole> = new Set(["caption", "note", "figure", "margin"]);
 

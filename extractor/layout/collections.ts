@@ -78,3 +78,8 @@ export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) 
     }
     return groups;
 }
+
+/** Returns the total length of the texts of items. */
+export function countCharacters(items: readonly { text: string }[]): number {
+    return items.reduce((count, item) => count + item.text.length, 0);
+}

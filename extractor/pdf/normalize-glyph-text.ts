@@ -1,3 +1,5 @@
+import { getWordSeparator, hasCjkCharacter, hasUnspacedCharacter } from "../layout/text/scripts";
+
 const PLAIN_ASCII = /^[ -~]*$/;
 /** Ligatures, Arabic and vertical presentation forms, and the Kangxi radicals that some fonts map Han characters to. */
 const PRESENTATION_FORMS = /[\u2f00-\u2fd5\ufb00-\ufdff\ufe70-\ufefc]/g;
@@ -6,23 +8,51 @@ const INVISIBLE_CHARACTERS = /[\p{Cc}\u200b\ufeff]/gu;
 /** Word draws bullets in the Symbol and Wingdings fonts, whose glyphs map to this private-use range. */
 const SYMBOL_FONT_BULLET = /^[\uf021-\uf0ff](?= |$)/;
 const FULL_WIDTH_OFFSET = 0xfee0;
+/** Unmapped glyphs decode to control characters. One alone is usually a bracket or a bullet; more are lost words. */
+const UNMAPPED_GLYPHS_IN_TEXT = /\p{Cc}{2,}/gu;
+/** Word maps each letter of an equation to two copies of it. */
+const DOUBLED_MATH_LETTER = /([\u{1d400}-\u{1d7ff}])\1/gu;
+/** Old-style digits and small capitals in the private-use range of the Adobe Glyph List. */
+const ADOBE_GLYPH_VARIANTS = /[\uf730-\uf739\uf761-\uf77a]/g;
+const ADOBE_VARIANT_OFFSET = 0xf700;
+/** Real spaces in these scripts separate phrases, so pieces this short on average come from justification. */
+const MAX_JUSTIFIED_PIECE_LENGTH = { cjk: 2.5, other: 9 };
+const MIN_JUSTIFIED_PIECE_COUNT = 4;
 
 /** Replaces the glyph variants in text with the characters that a user would type, and trims it. */
 export function normalizeGlyphText(text: string): string {
     if (PLAIN_ASCII.test(text)) {
         return text.trim();
     }
-    return text
+    const normalized = text
+        .replace(UNMAPPED_GLYPHS_IN_TEXT, "\ufffd")
         .replace(/\s+/g, " ")
         .replace(INVISIBLE_CHARACTERS, "")
         .replace(PRESENTATION_FORMS, (character) => character.normalize("NFKC"))
         .replace(VERTICAL_FORMS, convertVerticalForm)
         .trim()
-        .replace(SYMBOL_FONT_BULLET, "•");
+        .replace(SYMBOL_FONT_BULLET, "•")
+        .replace(DOUBLED_MATH_LETTER, "$1")
+        .replace(ADOBE_GLYPH_VARIANTS, (character) =>
+            String.fromCharCode(character.charCodeAt(0) - ADOBE_VARIANT_OFFSET),
+        );
+    return removeJustificationSpaces(normalized);
 }
 
 function convertVerticalForm(character: string): string {
     return character
         .normalize("NFKC")
         .replace(/[!(),:;?]/, (ascii) => String.fromCharCode(ascii.charCodeAt(0) + FULL_WIDTH_OFFSET));
+}
+
+/** Removes the spaces that pdf.js infers from the stretched gaps of Chinese, Japanese or Thai text. */
+function removeJustificationSpaces(text: string): string {
+    if (!hasUnspacedCharacter(text)) {
+        return text;
+    }
+    const pieces = text.split(" ");
+    const maxLength = hasCjkCharacter(text) ? MAX_JUSTIFIED_PIECE_LENGTH.cjk : MAX_JUSTIFIED_PIECE_LENGTH.other;
+    const isJustified =
+        pieces.length >= MIN_JUSTIFIED_PIECE_COUNT && pieces.join("").length <= pieces.length * maxLength;
+    return isJustified ? pieces.reduce((joined, piece) => joined + getWordSeparator(joined, piece) + piece) : text;
 }

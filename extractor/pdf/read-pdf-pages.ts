@@ -37,6 +37,8 @@ const MAX_STAMP_CHARACTER_COUNT = 80;
 const MIN_SCAN_AREA_SHARE = 0.7;
 /** A page without text that has this many curved shapes shows text converted to outlines. */
 const MIN_OUTLINED_GLYPH_COUNT = 30;
+/** Beside a stamp it takes more, because a drawing with a short caption has many shapes too. */
+const MIN_OUTLINED_PAGE_GLYPH_COUNT = 1000;
 
 /** Reads the positioned text, rulings and structure tree of every page of pdf. */
 export async function readPdfPages(
@@ -114,5 +116,8 @@ function isImageOnly(page: LayoutPage, { images, shapes }: PageGraphics): boolea
         return images.length > 0 || shapes.length >= MIN_OUTLINED_GLYPH_COUNT;
     }
     const imageArea = images.reduce((area, image) => area + getWidth(image) * getHeight(image), 0);
-    return hasOnlyStamp(page.spans) && imageArea >= page.width * page.height * MIN_SCAN_AREA_SHARE;
+    return (
+        hasOnlyStamp(page.spans) &&
+        (imageArea >= page.width * page.height * MIN_SCAN_AREA_SHARE || shapes.length >= MIN_OUTLINED_PAGE_GLYPH_COUNT)
+    );
 }

@@ -27,5 +27,9 @@ function createSection(block: Block, vocabulary: Vocabulary): ExtractedSection {
     }
     const marker = block.role === "heading" ? parseHeadingMarker(text) : parseMarker(text);
     const section = { kind: block.role, level: block.level ?? 1, text, page };
-    return marker ? { ...section, marker: marker.label, text: marker.text } : section;
+    if (marker) {
+        return { ...section, marker: marker.label, text: marker.text };
+    }
+    // A tagged list item can have its bullet drawn as a shape.
+    return block.role === "list" ? { ...section, marker: "•" } : section;
 }

@@ -1,8 +1,15 @@
 import { type Block, getFontSize, getPlainText, type TextBlock } from "../blocks";
 import { hasFontTrait, isBold, isSameFontSize } from "../page/font-style";
-import { splitAtWideGaps } from "../page/lines";
+import { type Line, splitAtWideGaps } from "../page/lines";
 import { getDecimalDepth, isBullet, parseHeadingMarker } from "../text/list-markers";
-import { countLetters, hasMathSymbol, isUppercase, startsCaption, startsLowercase } from "../text/text-patterns";
+import {
+    countLetters,
+    endsSentence,
+    hasMathSymbol,
+    isUppercase,
+    startsCaption,
+    startsLowercase,
+} from "../text/text-patterns";
 import type { BodyStyle } from "./body-style";
 
 export interface HeadingContext {
@@ -21,6 +28,7 @@ const MIN_FONT_SIZE_RATIO = 0.88;
 const SENTENCE_PUNCTUATION_END = /[.,;。，；]["”’)]?$/;
 const MAX_WORD_COUNT_WITH_PERIOD = 4;
 const MIN_SPACE_ABOVE_EM = 0.5;
+const MAX_TITLE_GAP_EM = 2;
 
 /** Returns whether block is a heading: a short title whose type stands out from the body. */
 export function isHeading(block: TextBlock, { previous, next, body }: HeadingContext): boolean {
@@ -36,11 +44,11 @@ export function isHeading(block: TextBlock, { previous, next, body }: HeadingCon
     }
     const marker = parseHeadingMarker(text);
     const title = marker?.text ?? text;
-    if (!isTitleText(title) || (marker && isBullet(marker.label)) || splitAtWideGaps(block.lines[0]).length > 2) {
+    if (!isTitleText(title) || (marker && isBullet(marker.label)) || isSpread(block.lines[0])) {
         return false;
     }
     if (sizeRatio >= TITLE_FONT_SIZE_RATIO) {
-        return true;
+        return !isSentence(title);
     }
     if (startsLowercase(title) || isSentence(title) || continuesCaption(block, previous)) {
         return false;
@@ -51,7 +59,7 @@ export function isHeading(block: TextBlock, { previous, next, body }: HeadingCon
     const standsApart =
         !previous || previous.bottom > block.top || block.top - previous.bottom >= fontSize * MIN_SPACE_ABOVE_EM;
     const introducesText = next?.kind === "text" && getPlainText(next.lines).length > MAX_PLAIN_CHARACTER_COUNT;
-    if (!standsApart || !introducesText || text.length > MAX_PLAIN_CHARACTER_COUNT || title.endsWith(":")) {
+    if (!standsApart || !introducesText || text.length > MAX_PLAIN_CHARACTER_COUNT || endsSentence(title)) {
         return false;
     }
     const isOtherFont = hasFontTrait(
@@ -92,5 +100,15 @@ function continuesCaption(block: TextBlock, previous: Block | undefined): boolea
         startsCaption(previous.lines[0].text) &&
         getPlainText(previous.lines).split(" ").length <= 2 &&
         block.top - previous.bottom < block.lines[0].fontSize
+    );
+}
+
+/** Returns whether the words of line after any number stand far apart, as in a table row or a running header. */
+function isSpread(line: Line): boolean {
+    const fragments = splitAtWideGaps(line).filter(
+        (fragment, index) => index > 0 || (/\p{Ll}{2}|\p{Lu}{4}/u.test(fragment.text) && !/\d\W?$/.test(fragment.text)),
+    );
+    return fragments.some(
+        (fragment, index) => index > 0 && fragment.left - fragments[index - 1].right > line.fontSize * MAX_TITLE_GAP_EM,
     );
 }

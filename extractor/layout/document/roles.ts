@@ -1,12 +1,13 @@
-import { type Block, getFontSize, type TextBlock, type TextRole } from "../blocks";
+import { type Block, getFontSize, getPlainText, type TextBlock, type TextRole } from "../blocks";
 import { getLast } from "../collections";
 import { getOverlapX } from "../geometry";
 import { isContentsEntry } from "../page/contents-entries";
 import { isSameFontSize } from "../page/font-style";
-import { startsWithNoteLabel } from "../page/paragraphs";
+import { startsWithNoteLabel } from "../page/lines";
 import { parseMarker } from "../text/list-markers";
-import { startsCaption } from "../text/text-patterns";
-import type { BodyStyle } from "./body-style";
+import { isPageNumber, startsCaption } from "../text/text-patterns";
+import { type BodyStyle, findPageBodyStyle } from "./body-style";
+import { refineHeadings } from "./heading-sequences";
 import { isHeading } from "./headings";
 
 const MAX_NOTE_FONT_SIZE_RATIO = 0.93;
@@ -15,15 +16,17 @@ const NOTE_LABEL = /^(?:\d{1,3}|[*†‡∗])[.)]? ?\D/;
 const REFERENCE_TO_FIGURE = /^\S+ [\d.]*\d[a-z]?,? \p{Ll}/u;
 
 /** Assigns the role of each paragraph among the blocks of one page. */
-export function assignRoles(blocks: Block[], body: BodyStyle): Block[] {
+export function assignRoles(blocks: Block[], documentBody: BodyStyle): Block[] {
+    const body = findPageBodyStyle(blocks, documentBody);
     const notes = findNotes(blocks, body);
-    return blocks.map((block, index) => {
+    const classified = blocks.map((block, index) => {
         if (block.kind === "table" || block.role !== "paragraph") {
             return block;
         }
         const role = notes.has(block) ? "note" : findRole(block, blocks[index - 1], blocks[index + 1], body);
         return { ...block, role };
     });
+    return refineHeadings(classified);
 }
 
 function findRole(block: TextBlock, previous: Block | undefined, next: Block | undefined, body: BodyStyle): TextRole {
@@ -40,30 +43,28 @@ function findRole(block: TextBlock, previous: Block | undefined, next: Block | u
     return parseMarker(text) ? "list" : "paragraph";
 }
 
-/** Returns the footnotes: small text with no larger text below it, from the first block that has a label. */
+/** Returns the footnotes: labelled small text that has only larger text above it and none below, and its continuations. */
 function findNotes(blocks: Block[], body: BodyStyle): Set<Block> {
     const flow = blocks.filter((block) => block.kind === "table" || block.role !== "margin");
-    const isSmall = (block: Block): block is TextBlock =>
+    const isSmall = (block: Block): boolean =>
         block.kind === "text" && getFontSize(block.lines) <= body.fontSize * MAX_NOTE_FONT_SIZE_RATIO;
-    const largeBlocks = flow.filter((block) => !isSmall(block));
-    const isBelow = (upper: Block, lower: Block): boolean => lower.top > upper.top && getOverlapX(upper, lower) > 0;
+    const largeBlocks = flow.filter(
+        (block) => !isSmall(block) && !(block.kind === "text" && isPageNumber(getPlainText(block.lines))),
+    );
     const bottomBlocks = flow
-        .filter(isSmall)
-        .filter(
-            (block) =>
-                !largeBlocks.some((other) => isBelow(block, other)) &&
-                largeBlocks.some((other) => isBelow(other, block)),
-        );
-    const labelledBlocks = bottomBlocks.filter(
+        .filter((block): block is TextBlock => isSmall(block))
+        .filter((block) => {
+            const sameColumn = largeBlocks.filter((other) => getOverlapX(block, other) > 0);
+            const above = sameColumn.at(-1);
+            // Small text below a heading is a section of its own, such as a bibliography.
+            const isBelowHeading = above?.kind === "text" && isHeading(above, { body });
+            return above !== undefined && !isBelowHeading && sameColumn.every((other) => other.top < block.top);
+        });
+    const labelled = bottomBlocks.filter(
         ({ lines: [line] }) => startsWithNoteLabel(line) || NOTE_LABEL.test(line.text),
     );
-    return new Set(
-        bottomBlocks.filter((block) =>
-            labelledBlocks.some(
-                (note) =>
-                    getOverlapX(note, block) > 0 &&
-                    (note.top <= block.top || isSameFontSize(getFontSize(note.lines), getFontSize(block.lines))),
-            ),
-        ),
-    );
+    const belongsTo = (block: TextBlock, note: TextBlock): boolean =>
+        getOverlapX(note, block) > 0 &&
+        (note.top <= block.top || isSameFontSize(getFontSize(note.lines), getFontSize(block.lines)));
+    return new Set(bottomBlocks.filter((block) => labelled.some((note) => belongsTo(block, note))));
 }

@@ -1,4 +1,5 @@
-import { getOverlapX, getWidth } from "../geometry";
+import { groupBy } from "../collections";
+import { getOverlapX, getWidth, isNear } from "../geometry";
 import type { TextSpan } from "../layout-page";
 import { isSameLine } from "./lines";
 
@@ -18,10 +19,14 @@ const COMBINING_ACCENTS: Record<string, string> = {
     "˚": "\u030a",
 };
 const MIN_ACCENT_OVERLAP_EM = 0.15;
+const COMBINING_MARK_START = /^\p{M}/u;
+/** The characters that the bullets of dingbat fonts decode to when the font has no Unicode mapping. */
+const UNDECODED_BULLET = /^[!"#%&lnpquvw\u00a1-\u00ff]$/;
 
-/** Removes overprinted copies, and attaches drop caps and separate accents to their words. */
+/** Removes overprinted copies, attaches drop caps and separate accents to their words, and decodes symbol bullets. */
 export function cleanSpans(spans: readonly TextSpan[]): TextSpan[] {
-    return attachAccents(removeOverprints(spans)).map((span, index, all) => attachDropCap(span, all[index + 1]));
+    const cleanedSpans = decodeSymbolBullets(attachAccents(removeOverprints(spans)));
+    return cleanedSpans.map((span, index) => attachDropCap(span, cleanedSpans[index + 1]));
 }
 
 function removeOverprints(spans: readonly TextSpan[]): TextSpan[] {
@@ -43,6 +48,14 @@ function attachAccents(spans: readonly TextSpan[]): TextSpan[] {
     const result: TextSpan[] = [];
     for (const span of spans) {
         const previous = result.at(-1);
+        if (previous && COMBINING_MARK_START.test(span.text) && isNear(previous, span, span.fontSize)) {
+            result[result.length - 1] = {
+                ...previous,
+                text: previous.text + span.text,
+                right: Math.max(previous.right, span.right),
+            };
+            continue;
+        }
         const accent = previous && COMBINING_ACCENTS[previous.text.slice(-1)];
         if (!accent || !isUnderAccent(span, previous)) {
             result.push(span);
@@ -71,4 +84,18 @@ function attachDropCap(span: TextSpan, next: TextSpan | undefined): TextSpan {
     return isDropCap
         ? { ...next, text: span.text, left: span.left, right: next.left, sourceIndex: span.sourceIndex }
         : span;
+}
+
+/** Replaces by a bullet the character of a font that the page uses only for that character, at the start of lines. */
+function decodeSymbolBullets(spans: TextSpan[]): TextSpan[] {
+    const isCandidate = (span: TextSpan, index: number): boolean =>
+        UNDECODED_BULLET.test(span.text) && (index === 0 || !isSameLine(span, spans[index - 1]));
+    const candidates = new Set(spans.filter(isCandidate));
+    const bulletFonts = [...groupBy([...candidates], (span) => span.font)]
+        .filter(
+            ([font, bullets]) =>
+                bullets.length > 1 && spans.every((span) => span.font !== font || candidates.has(span)),
+        )
+        .map(([font]) => font);
+    return spans.map((span) => (bulletFonts.includes(span.font) ? { ...span, text: "•" } : span));
 }

@@ -7,7 +7,7 @@ import { groupIntoLines, type Line } from "./lines";
 
 interface Side {
     lines: Line[];
-    hasTable: boolean;
+    hasBlock: boolean;
     /** The number of lines that hold a long run of words. */
     proseCount: number;
 }
@@ -15,10 +15,12 @@ interface Side {
 const MIN_PROSE_WIDTH_EM = 8;
 const MIN_PROSE_LETTER_SHARE = 0.5;
 const MIN_PROSE_LINE_SHARE = 0.55;
-/** Two sides with this many prose lines each are columns in whatever order the source has them. */
-const MIN_UNORDERED_PROSE_COUNT = 8;
+const MIN_PROSE_INK_SHARE = 0.7;
+const MIN_LONG_PROSE_COUNT = 8;
+const MIN_FULL_LINE_WIDTH_SHARE = 0.8;
 /** The source finishes one column before the next when it changes sides at most once per this many lines. */
 const LINES_PER_SIDE_CHANGE = 4;
+const MAX_SEQUENTIAL_CHANGE_COUNT = 12;
 const MAX_BASELINE_OFFSET_EM = 0.15;
 const MIN_ALIGNED_LINE_SHARE = 0.75;
 /** Two sides without prose, such as two charts, are columns from this many lines each. */
@@ -26,42 +28,45 @@ const MIN_LABEL_COLUMN_LINE_COUNT = 5;
 
 /** Returns whether the items on both sides of a gutter are read one side after the other, and not row by row. */
 export function areTextColumns(leftItems: PageItem[], rightItems: PageItem[]): boolean {
-    const left = describeSide(leftItems);
-    const right = describeSide(rightItems);
-    if (getOverlapY(getBounds(leftItems), getBounds(rightItems)) <= 0 || isLabelColumn(left) || isLabelColumn(right)) {
+    const sides = [describeSide(leftItems), describeSide(rightItems)];
+    if (getOverlapY(getBounds(leftItems), getBounds(rightItems)) <= 0 || sides.some(isLabelColumn)) {
         return false;
     }
-    if (left.hasTable || right.hasTable) {
+    if (sides.some((side) => side.hasBlock)) {
         return true;
     }
-    const [shorter, longer] = left.lines.length <= right.lines.length ? [left, right] : [right, left];
-    const isSequential = countSideChanges(leftItems, rightItems) <= 1 + shorter.lines.length / LINES_PER_SIDE_CHANGE;
-    if (isProse(left) && isProse(right) && shorter.lines.length > 1) {
-        return isSequential || Math.min(left.proseCount, right.proseCount) >= MIN_UNORDERED_PROSE_COUNT;
+    const [shorter, longer] = sides.sort((first, second) => first.lines.length - second.lines.length);
+    const lineCount = shorter.lines.length;
+    const changeCount = countSideChanges(leftItems, rightItems);
+    const hasLongProse = sides.every((side) => side.proseCount >= MIN_LONG_PROSE_COUNT);
+    if (changeCount > Math.min(1 + lineCount / LINES_PER_SIDE_CHANGE, MAX_SEQUENTIAL_CHANGE_COUNT)) {
+        // A table changes sides once per cell; a source that ignores columns changes sides on every line.
+        return hasLongProse && changeCount >= lineCount && sides.every(fillsItsWidth);
     }
-    if (!isSequential) {
-        return false;
+    if (hasLongProse || (sides.every(isProse) && lineCount > 1)) {
+        return true;
     }
-    const hasProse = longer.proseCount > 1 || shorter.proseCount > 1;
     const alignedShare = getShare(shorter.lines, (line) => longer.lines.some((other) => sharesBaseline(line, other)));
-    const hasLongProse = Math.min(left.proseCount, right.proseCount) >= MIN_UNORDERED_PROSE_COUNT;
-    return (
-        hasLongProse ||
-        (alignedShare < MIN_ALIGNED_LINE_SHARE && (hasProse || shorter.lines.length >= MIN_LABEL_COLUMN_LINE_COUNT))
-    );
+    const hasProse = sides.some((side) => side.proseCount > 1);
+    return alignedShare < MIN_ALIGNED_LINE_SHARE && (hasProse || lineCount >= MIN_LABEL_COLUMN_LINE_COUNT);
+}
+
+function fillsItsWidth({ lines }: Side): boolean {
+    const width = getWidth(getBounds(lines));
+    return getShare(lines, (line) => getWidth(line) >= width * MIN_FULL_LINE_WIDTH_SHARE) >= MIN_PROSE_LINE_SHARE;
 }
 
 function describeSide(items: PageItem[]): Side {
     const fragments = items.filter(isLine);
     const lines = groupIntoLines(fragments);
-    return { lines, hasTable: fragments.length < items.length, proseCount: countMatches(lines, isProseLine) };
+    return { lines, hasBlock: fragments.length < items.length, proseCount: countMatches(lines, isProseLine) };
 }
 
 function isProseLine(line: Line): boolean {
     const inkWidth = line.spans.reduce((sum, span) => sum + getWidth(span), 0);
     return (
         inkWidth >= line.fontSize * MIN_PROSE_WIDTH_EM &&
-        inkWidth >= getWidth(line) * 0.7 &&
+        inkWidth >= getWidth(line) * MIN_PROSE_INK_SHARE &&
         countLetters(line.text) >= line.text.length * MIN_PROSE_LETTER_SHARE
     );
 }
@@ -72,7 +77,7 @@ function isProse(side: Side): boolean {
 
 /** Returns whether side holds only the markers, equation numbers or page numbers of the lines beside it. */
 function isLabelColumn(side: Side): boolean {
-    return !side.hasTable && side.lines.every((line) => isMarkerOnly(line.text) || isPageNumber(line.text));
+    return !side.hasBlock && side.lines.every((line) => isMarkerOnly(line.text) || isPageNumber(line.text));
 }
 
 function sharesBaseline(first: Line, second: Line): boolean {

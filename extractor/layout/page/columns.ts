@@ -1,6 +1,6 @@
 import { isLine, type PageItem } from "../blocks";
 import { getLast, getMedian, groupBy, splitIntoRuns } from "../collections";
-import { type Box, getBounds, getCenterX, getCenterY, getHeight, getWidth } from "../geometry";
+import { type Box, getBounds, getCenterX, getCenterY, getArea } from "../geometry";
 import { areTextColumns } from "./column-test";
 import { isSameLine } from "./lines";
 
@@ -8,7 +8,7 @@ import { isSameLine } from "./lines";
 interface Gutter {
     x: number;
     items: PageItem[];
-    /** The text height of the side that has less. */
+    /** The text area of the side that has less. */
     support: number;
 }
 
@@ -17,7 +17,7 @@ const MIN_GUTTER_WIDTH_EM = 0.7;
 const EDGE_TOLERANCE_EM = 0.25;
 /** Bounds the search on pages with thousands of labels. */
 const MAX_GUTTER_CANDIDATE_COUNT = 30;
-const MAX_TESTED_GUTTER_COUNT = 12;
+const MAX_TESTED_GUTTER_COUNT = 20;
 /** An empty band of this height across all columns can end them. */
 const MIN_BAND_GAP_EM = 0.9;
 
@@ -62,7 +62,7 @@ function findGutters(items: PageItem[], fontSize: number): Gutter[] {
     ]
         .map((group) => ({
             x: getBounds(group).left,
-            weight: group.reduce((sum, item) => sum + getWidth(item) * getHeight(item), 0),
+            weight: group.reduce((sum, item) => sum + getArea(item), 0),
         }))
         .sort((first, second) => second.weight - first.weight)
         .slice(0, MAX_GUTTER_CANDIDATE_COUNT);
@@ -82,7 +82,7 @@ function findGuttersAt(sortedItems: PageItem[], left: number, right: number): Gu
         const blockers = [runs[index - 1]?.[0], runs[index + 1]?.[0]].filter((item) => item !== undefined);
         const items = run.filter((item) => !blockers.some((blocker) => isSameLine(item, blocker)));
         const support = Math.min(
-            ...splitAtX(items, left).map((side) => side.reduce((sum, item) => sum + getHeight(item), 0)),
+            ...splitAtX(items, left).map((side) => side.reduce((sum, item) => sum + getArea(item), 0)),
         );
         return support > 0 ? [{ x: left, items, support }] : [];
     });

@@ -1,6 +1,9 @@
 import { getBounds, getHeight } from "../geometry";
 import type { LayoutPage } from "../layout-page";
-import type { Line } from "./lines";
+import { parseMarker } from "../text/list-markers";
+import { endsSentence, isPageNumber, startsLowercase } from "../text/text-patterns";
+import { isBold } from "./font-style";
+import { groupIntoLines, type Line, splitAtWideGaps, startsWithNoteLabel } from "./lines";
 
 export interface PageZones {
     header: Line[];
@@ -9,11 +12,19 @@ export interface PageZones {
 }
 
 /** A header or a footer lies within this share of the page's height from its edge. */
-const MARGIN_HEIGHT_SHARE = 0.11;
+const MARGIN_HEIGHT_SHARE = 0.12;
 const MIN_MARGIN_GAP_EM = 0.9;
 const MAX_MARGIN_HEIGHT_EM = 2.6;
 /** Larger text at the top of a page is a title. */
-const MAX_MARGIN_FONT_SIZE_RATIO = 1.15;
+const MAX_MARGIN_FONT_SIZE_RATIO = 1.1;
+const SMALL_FONT_SIZE_RATIO = 0.88;
+const MAX_MARGIN_TEXT_LENGTH = 60;
+const MAX_PAGE_NUMBER_SIZE_RATIO = 1.4;
+/** Headers set up to three parts at the left, the center and the right. */
+const MIN_SPREAD_GAP_EM = 6;
+const MAX_SPREAD_PART_COUNT = 3;
+/** This close to the edge, even bold text is not a heading. */
+const OUTER_MARGIN_HEIGHT_SHARE = 0.075;
 
 /** Separates the fragments that stand apart from the body at the top and at the bottom of page. */
 export function splitMargins(fragments: Line[], page: LayoutPage, bodyFontSize: number): PageZones {
@@ -46,10 +57,37 @@ function findMarginBand(
     const band = sorted.slice(0, Math.max(count, 0));
     const isMargin =
         getHeight(getBounds(band)) <= bodyFontSize * MAX_MARGIN_HEIGHT_EM &&
-        band.every(
-            (line) =>
-                getDistances(line)[1] <= pageHeight * MARGIN_HEIGHT_SHARE &&
-                line.fontSize <= bodyFontSize * MAX_MARGIN_FONT_SIZE_RATIO,
+        band.every((line) => getDistances(line)[1] <= pageHeight * MARGIN_HEIGHT_SHARE) &&
+        groupIntoLines(band).every((line) =>
+            isMarginText(line, bodyFontSize, getDistances(line)[1] <= pageHeight * OUTER_MARGIN_HEIGHT_SHARE),
         );
     return isMargin ? band : [];
+}
+
+/** Returns whether line looks like a header or a footer, and not like a heading or the first or last line of the body. */
+function isMarginText(line: Line, bodyFontSize: number, isInOuterMargin: boolean): boolean {
+    if (isPageNumber(line.text) && line.fontSize <= bodyFontSize * MAX_PAGE_NUMBER_SIZE_RATIO) {
+        return true;
+    }
+    if (parseMarker(line.text) || startsWithNoteLabel(line)) {
+        return false;
+    }
+    const fragments = splitAtWideGaps(line);
+    const isSpread = fragments.some(
+        (fragment, index) =>
+            index > 0 && fragment.left - fragments[index - 1].right >= line.fontSize * MIN_SPREAD_GAP_EM,
+    );
+    if (
+        (isSpread && fragments.length <= MAX_SPREAD_PART_COUNT) ||
+        line.fontSize <= bodyFontSize * SMALL_FONT_SIZE_RATIO
+    ) {
+        return true;
+    }
+    const isSentencePart =
+        line.text.length > MAX_MARGIN_TEXT_LENGTH || startsLowercase(line.text) || endsSentence(line.text);
+    return (
+        !isSentencePart &&
+        (isInOuterMargin || !isBold([line])) &&
+        line.fontSize <= bodyFontSize * MAX_MARGIN_FONT_SIZE_RATIO
+    );
 }

@@ -5,7 +5,7 @@ import { hasUnspacedCharacter } from "../text/scripts";
 import { endsSentence, startsCaption, startsLowercase } from "../text/text-patterns";
 import { isContentsEntry } from "./contents-entries";
 import { isBold, isSameFontSize } from "./font-style";
-import type { Line } from "./lines";
+import { type Line, startsWithNoteLabel } from "./lines";
 
 /** Lines further apart than this multiple of the usual distance belong to different paragraphs. */
 const MAX_LINE_PITCH_RATIO = 1.18;
@@ -15,13 +15,14 @@ const DEFAULT_LINE_PITCH_EM = 1.3;
 /** Double spacing is about 2.4 em. */
 const MAX_LINE_PITCH_EM = 2.6;
 const MIN_PITCH_SAMPLE_COUNT = 2;
-const MIN_INDENT_EM = 0.6;
+export const MIN_INDENT_EM = 0.6;
 /** Ragged text can leave this much room beyond the width of the word that did not fit. */
 const RAGGED_EDGE_SLACK_EM = 1.5;
 /** The right edge of a column is measured over this many lines before and after, because text can wrap around a figure. */
 const EDGE_WINDOW_LINE_COUNT = 3;
 const MAX_CENTERING_OFFSET_EM = 0.5;
 const MIN_WRAPPED_LINE_WIDTH_EM = 10;
+const CONJUNCTION_END = /[;,] (?:and|or|und|oder|et|ou|y|o)$/;
 
 /** Splits the lines of one column into paragraphs, headings and list items. */
 export function splitIntoParagraphs(lines: Line[]): Line[][] {
@@ -102,7 +103,9 @@ function startsItem(line: Line, paragraph: Line[], isPreviousShort: boolean): bo
     const isOutdented = line.left < previous.left - line.fontSize * MIN_INDENT_EM;
     const isSibling = parseMarker(previous.text) !== undefined;
     const isUnambiguous = isBullet(label) && !/[–—-]/.test(label);
-    const followsItem = endsSentence(previous.text) || /[;,] (?:and|or|und|oder|et|ou|y|o)$/.test(previous.text);
+    const followsItem =
+        endsSentence(previous.text) ||
+        (CONJUNCTION_END.test(previous.text) && parseMarker(paragraph[0].text) !== undefined);
     return (
         isUnambiguous ||
         isPreviousShort ||
@@ -115,11 +118,6 @@ function startsItem(line: Line, paragraph: Line[], isPreviousShort: boolean): bo
 
 function hasTabAfterLabel({ spans, fontSize }: Line, label: string): boolean {
     return spans.length > 1 && spans[0].text === label && spans[1].left - spans[0].right > fontSize * MIN_INDENT_EM;
-}
-
-/** Returns whether line starts with a raised number or symbol. */
-export function startsWithNoteLabel({ spans: [first], baseline, fontSize }: Line): boolean {
-    return /^(?:\d{1,3}|[*†‡])$/.test(first.text) && baseline - first.baseline > fontSize * 0.15;
 }
 
 function changesStyle(line: Line, paragraph: Line[], isPreviousShort: boolean, continuesSentence: boolean): boolean {

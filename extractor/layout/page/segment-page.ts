@@ -1,9 +1,9 @@
-import { type Block, createTextBlock, isLine, type PageItem, type TextRole } from "../blocks";
-import { groupBy, splitIntoRuns } from "../collections";
-import { type Box, containsCenter, getBounds, getCenterY, getOverlapX } from "../geometry";
+import { type Block, createTextBlock, isLine, type PageItem } from "../blocks";
+import { getLast, groupBy, splitIntoRuns } from "../collections";
+import { type Box, isNear, getBounds, getCenterY, getOverlapX } from "../geometry";
 import type { LayoutPage } from "../layout-page";
 import { findRuledTables } from "../tables/ruled-tables";
-import { mergeRulings, type Ruling } from "../tables/rulings";
+import { mergeRulings, type Ruling, SNAP_TOLERANCE } from "../tables/rulings";
 import { findUnruledTables } from "../tables/unruled-tables";
 import { splitIntoRegions } from "./columns";
 import { findFigures } from "./figures";
@@ -11,58 +11,67 @@ import { buildFragments, createLine, groupIntoLines, type Line } from "./lines";
 import { splitMargins } from "./margins";
 import { splitIntoParagraphs } from "./paragraphs";
 
-interface PageContext {
-    pageNumber: number;
-    horizontals: Ruling[];
-    figures: Box[];
-}
+const MAX_ROTATED_LINE_GAP_EM = 4;
 
 /** Splits an untagged page into tables and paragraph-level blocks in reading order. */
 export function segmentPage(page: LayoutPage, bodyFontSize: number): Block[] {
     const { pageNumber } = page;
-    const rulings = mergeRulings(page.rulings);
+    const rulings = mergeRulings(page.rulings.filter((ruling) => !isPageEdge(ruling, page)));
     const { tables, spans, drawings } = findRuledTables(page.spans, rulings, page.shapes);
-    const fragments = buildFragments(spans.filter((span) => !span.isRotated));
-    const figures = findFigures([...page.shapes, ...drawings], fragments, page.width * page.height);
-    const { header, body, footer } = splitMargins(fragments, page, bodyFontSize);
-    const context = { pageNumber, horizontals: rulings.horizontals, figures };
-    const createFloats = (lines: Line[], role: TextRole): Block[] =>
-        lines.map((line) => createTextBlock([line], role, pageNumber));
+    const { header, body, footer } = splitMargins(
+        buildFragments(spans.filter((span) => !span.isRotated)),
+        page,
+        bodyFontSize,
+    );
     const rotatedLines = spans.filter((span) => span.isRotated).map((span) => createLine([span]));
-    const bodyBlocks = splitIntoRegions([...body, ...tables]).flatMap((region) => segmentRegion(region, context));
+    const figures = findFigures([...page.shapes, ...drawings], body, page, bodyFontSize);
+    const figureSpans = new Set(figures.flatMap((figure) => figure.lines.flatMap((line) => line.spans)));
+    const items = [...body.filter((fragment) => !figureSpans.has(fragment.spans[0])), ...tables, ...figures];
+    const bodyBlocks = splitIntoRegions(items).flatMap((region) =>
+        segmentRegion(region, rulings.horizontals, pageNumber),
+    );
+    const rotatedBlocks = splitIntoRuns(
+        rotatedLines,
+        (line, run) => !isNear(line, getLast(run), line.fontSize * MAX_ROTATED_LINE_GAP_EM),
+    );
+    const createMargins = (lines: Line[]): Block[] =>
+        splitIntoParagraphs(groupIntoLines(lines)).map((run) => createTextBlock(run, "margin", pageNumber));
     return [
-        ...createFloats(groupIntoLines(header), "margin"),
-        ...insertByPosition(bodyBlocks, createFloats(rotatedLines, "figure")),
-        ...createFloats(groupIntoLines(footer), "margin"),
+        ...createMargins(header),
+        ...insertByPosition(
+            bodyBlocks,
+            rotatedBlocks.map((lines) => createTextBlock(lines, "figure", pageNumber)),
+        ),
+        ...createMargins(footer),
     ];
 }
 
-function segmentRegion(region: PageItem[], { pageNumber, horizontals, figures }: PageContext): Block[] {
+function segmentRegion(region: PageItem[], horizontals: Ruling[], pageNumber: number): Block[] {
     const column = getBounds(region);
-    const isInFigure = (item: Box): boolean => figures.some((figure) => containsCenter(figure, item));
     const sorted = [...groupIntoLines(region.filter(isLine)), ...region.filter((item) => !isLine(item))].sort(
         (first, second) => getCenterY(first) - getCenterY(second),
     );
-    const items = splitAtTables(sorted).flatMap((run) => {
-        if (!run.every(isLine)) {
-            return run;
+    const items = splitIntoLineRuns(sorted).flatMap((run) =>
+        run.every(isLine) ? findUnruledTables(run, horizontals) : run,
+    );
+    return splitIntoLineRuns(items).flatMap((run): Block[] => {
+        const [item] = run;
+        if (isLine(item)) {
+            return splitIntoParagraphs(run.filter(isLine)).map((lines) =>
+                createTextBlock(lines, "paragraph", pageNumber, column),
+            );
         }
-        return splitIntoRuns(run, (line, [first]) => isInFigure(line) !== isInFigure(first)).flatMap((lines) =>
-            isInFigure(lines[0]) ? lines : findUnruledTables(lines, horizontals),
-        );
-    });
-    return splitAtTables(items).flatMap((run): Block[] => {
-        if (!isLine(run[0])) {
-            return [{ ...run[0], pageNumber }];
-        }
-        return splitIntoParagraphs(run.filter(isLine)).map((lines) =>
-            createTextBlock(lines, lines.every(isInFigure) ? "figure" : "paragraph", pageNumber, column),
-        );
+        return [item.kind === "table" ? { ...item, pageNumber } : createTextBlock(item.lines, "figure", pageNumber)];
     });
 }
 
-/** Splits items into runs of lines and single tables. */
-function splitAtTables(items: PageItem[]): PageItem[][] {
+/** Returns whether ruling lies along the border of page, as the edge of a background does. */
+function isPageEdge(ruling: Box, { width, height }: LayoutPage): boolean {
+    return Math.min(ruling.right, ruling.bottom, width - ruling.left, height - ruling.top) <= SNAP_TOLERANCE;
+}
+
+/** Splits items into runs of lines, and single tables and figures. */
+function splitIntoLineRuns(items: PageItem[]): PageItem[][] {
     return splitIntoRuns(items, (item, [first]) => !isLine(item) || !isLine(first));
 }
 

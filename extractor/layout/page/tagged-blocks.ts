@@ -1,5 +1,5 @@
 import { type Block, createTextBlock } from "../blocks";
-import { getLast, groupBy, splitIntoRuns } from "../collections";
+import { countCharacters, getLast, groupBy, splitIntoRuns } from "../collections";
 import { getBounds } from "../geometry";
 import type { LayoutPage, TextSpan } from "../layout-page";
 import { alignTaggedRows } from "../tables/tagged-tables";
@@ -57,8 +57,4 @@ export function readTaggedBlocks(page: LayoutPage, bodyFontSize: number): Block[
 function buildElementLines(spans: TextSpan[]): Line[] {
     const columns = splitIntoRuns(buildFragments(spans), (fragment, run) => fragment.bottom < getLast(run).top);
     return columns.flatMap(groupIntoLines);
-}
-
-function countCharacters(spans: readonly TextSpan[]): number {
-    return spans.reduce((count, span) => count + span.text.length, 0);
 }

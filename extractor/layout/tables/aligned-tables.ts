@@ -5,16 +5,19 @@ import { createLine, type Line, splitAtWideGaps } from "../page/lines";
 import { isBullet } from "../text/list-markers";
 import { findColumnEdges, findColumnIndex } from "./aligned-columns";
 import type { Ruling } from "./rulings";
+import { splitFragmentsAtColumns } from "./split-spans";
 import { createTable } from "./table-cells";
 import { groupIntoRows, holdsSeveralRows, mergeTableLines, type TableLine } from "./table-rows";
 
 /** Rulings separate all rows when there are at least this many bands and few of them hold several records. */
 const MIN_RULED_BAND_COUNT = 4;
+const MAX_HEADER_LINE_COUNT = 3;
 
 /** Builds a table whose columns are white space between the text of lines; rowRulings may separate its rows. */
 export function buildAlignedTable(lines: Line[], rowRulings: readonly Ruling[]): Table {
-    const fragmentRows = lines.map(splitIntoCellFragments);
-    const edges = findColumnEdges(fragmentRows);
+    const gapRows = lines.map(splitIntoCellFragments);
+    const edges = findColumnEdges(gapRows);
+    const fragmentRows = splitFragmentsAtColumns(gapRows, edges);
     const tableLines = lines.map((line, index): TableLine => {
         const fragmentsByColumn = groupBy(fragmentRows[index], (fragment) => findColumnIndex(edges, fragment));
         const cells = edges
@@ -27,8 +30,8 @@ export function buildAlignedTable(lines: Line[], rowRulings: readonly Ruling[]):
     );
     const isFullyRuled = bands.length >= MIN_RULED_BAND_COUNT;
     const rows = bands.flatMap((band, index) => {
-        const isOneRow = isFullyRuled || (index === 0 && bands.length > 1 && band.length <= 3);
-        return isOneRow && !holdsSeveralRows(band) ? [band] : groupIntoRows(band);
+        const isOneRow = isFullyRuled || (index === 0 && bands.length > 1 && band.length <= MAX_HEADER_LINE_COUNT);
+        return isOneRow && !holdsSeveralRows(band, bands) ? [band] : groupIntoRows(band);
     });
     return createTable(rows.map(mergeTableLines));
 }

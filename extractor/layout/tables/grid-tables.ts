@@ -3,7 +3,10 @@ import { getDominant, getShare, groupBy } from "../collections";
 import { getCenterX, getCenterY, getWidth } from "../geometry";
 import type { TextSpan } from "../layout-page";
 import { buildFragments, groupIntoLines, type Line, splitAtWideGaps } from "../page/lines";
-import { clusterPositions, getRulingBounds, hasRulingAt, type RulingSet } from "./rulings";
+import { isMarkerOnly } from "../text/list-markers";
+import { findColumnEdges } from "./aligned-columns";
+import { splitIntoCellFragments } from "./aligned-tables";
+import { clusterPositions, getRulingBounds, hasRulingAt, type Ruling, type RulingSet } from "./rulings";
 import { createTable, findInterval, getFilledShare } from "./table-cells";
 import { groupIntoRows, holdsSeveralRows, mergeTableLines, type TableLine } from "./table-rows";
 
@@ -18,7 +21,8 @@ const MIN_CELL_SIZE_EM = 0.6;
 /** The grid lines of a chart enclose mostly empty cells. */
 const MIN_FILLED_CELL_SHARE = 0.3;
 const MIN_FILLED_ROW_SHARE = 0.5;
-const MIN_FILLED_COLUMN_SHARE = 0.6;
+const MIN_FILLED_COLUMN_SHARE = 0.3;
+const MIN_SPLIT_BAND_SHARE = 0.6;
 /** The labels of a chart overlap its lines; the text of a table does not. */
 const MAX_STRUCK_SPAN_SHARE = 0.12;
 const MIN_SINGLE_COLUMN_ROW_COUNT = 4;
@@ -27,41 +31,50 @@ const MIN_SINGLE_COLUMN_ROW_COUNT = 4;
 export function buildGridTable(rulings: RulingSet, spans: TextSpan[]): Table | undefined {
     const bounds = getRulingBounds(rulings);
     const tolerance = getDominant(spans, (span) => span.fontSize) * MIN_CELL_SIZE_EM;
-    const grid: Grid = {
-        ...rulings,
-        tolerance,
-        columnEdges: clusterPositions(
-            [bounds.left, bounds.right, ...rulings.verticals.map((ruling) => ruling.position)],
-            tolerance,
-        ),
-        rowEdges: clusterPositions(
-            [bounds.top, bounds.bottom, ...rulings.horizontals.map((ruling) => ruling.position)],
-            tolerance,
-        ),
-    };
-    if (
-        grid.rowEdges.length < 3 ||
-        grid.columnEdges.length < 2 ||
-        getShare(spans, (span) => isStruck(span, grid)) > MAX_STRUCK_SPAN_SHARE
-    ) {
+    const getEdges = (start: number, end: number, lines: Ruling[]): number[] =>
+        clusterPositions([start, end, ...lines.map(({ position }) => position)], tolerance);
+    const rowEdges = getEdges(bounds.top, bounds.bottom, rulings.horizontals);
+    if (rowEdges.length < 3 || getShare(spans, (span) => isStruck(span, rulings)) > MAX_STRUCK_SPAN_SHARE) {
         return undefined;
     }
-    const spansByBand = groupBy(spans, (span) => findInterval(grid.rowEdges, getCenterY(span)));
-    const bands = grid.rowEdges
-        .slice(1)
-        .map((_, bandIndex) => splitBandIntoCells(spansByBand.get(bandIndex) ?? [], grid));
-    const usedColumnShare = getShare(grid.columnEdges.slice(1), (_, index) =>
-        bands.flat().some(({ cells }) => cells[index].length > 0),
-    );
-    if (
-        (spansByBand.size < bands.length * MIN_FILLED_ROW_SHARE && !isBlankForm(bands)) ||
-        usedColumnShare < MIN_FILLED_COLUMN_SHARE * 0.5
-    ) {
+    const spansByBand = groupBy(spans, (span) => findInterval(rowEdges, getCenterY(span)));
+    const bandLines = rowEdges.slice(1).map((_, index) => groupIntoLines(buildFragments(spansByBand.get(index) ?? [])));
+    const columnEdges = addUnruledEdges(getEdges(bounds.left, bounds.right, rulings.verticals), bandLines);
+    const grid: Grid = { ...rulings, tolerance, columnEdges, rowEdges };
+    const bands = bandLines.map((lines) => splitBandIntoCells(lines, grid));
+    if (columnEdges.length < 2 || (spansByBand.size < bands.length * MIN_FILLED_ROW_SHARE && !isBlankForm(bands))) {
         return undefined;
     }
-    const table = createTable(buildRows(bands, grid), bounds);
-    const minRowCount = table.rows[0].length > 1 ? 2 : MIN_SINGLE_COLUMN_ROW_COUNT;
-    return table.rows.length >= minRowCount && getFilledShare(table) >= MIN_FILLED_CELL_SHARE ? table : undefined;
+    const table = createTable(buildRows(bands, grid), { bounds, columnEdges });
+    const columnCount = table.rows[0].length;
+    const isTable =
+        table.rows.length >= (columnCount > 1 ? 2 : MIN_SINGLE_COLUMN_ROW_COUNT) &&
+        columnCount >= (columnEdges.length - 1) * MIN_FILLED_COLUMN_SHARE &&
+        getFilledShare(table) >= MIN_FILLED_CELL_SHARE;
+    return isTable ? table : undefined;
+}
+
+/** Adds the edges that white space forms within a ruled column in most bands. */
+function addUnruledEdges(ruledEdges: number[], bandLines: Line[][]): number[] {
+    const bandRows = bandLines.filter((lines) => lines.length > 0).map((lines) => lines.map(splitIntoCellFragments));
+    const unruledEdges = ruledEdges.slice(1).flatMap((_, columnIndex) => {
+        const isInColumn = (fragment: Line): boolean =>
+            findInterval(ruledEdges, getCenterX(fragment)) === columnIndex && !isCellPrefix(fragment.text);
+        const bands = bandRows.map((rows) => rows.map((row) => row.filter(isInColumn)));
+        if (getShare(bands, (rows) => rows.some((row) => row.length > 1)) < MIN_SPLIT_BAND_SHARE) {
+            return [];
+        }
+        const rows = bands.flat().filter((row) => row.length > 0);
+        const isClear = (x: number): boolean =>
+            getShare(rows, (row) => row.some(({ left, right }) => left < x && x < right)) <= MAX_STRUCK_SPAN_SHARE;
+        return findColumnEdges(rows).slice(1, -1).filter(isClear);
+    });
+    return [...ruledEdges, ...unruledEdges].sort((first, second) => first - second);
+}
+
+/** Returns whether text is a list marker or a currency sign, which stands apart from the rest of its cell. */
+function isCellPrefix(text: string): boolean {
+    return isMarkerOnly(text) || /^\p{Sc}$/u.test(text);
 }
 
 /** Returns whether the first band labels every column, as in a table that is left to be filled in. */
@@ -69,7 +82,7 @@ function isBlankForm(bands: TableLine[][]): boolean {
     return bands[0].length > 0 && mergeTableLines(bands[0]).every((spans) => spans.length > 0);
 }
 
-function isStruck(span: TextSpan, { horizontals, verticals }: Grid): boolean {
+function isStruck(span: TextSpan, { horizontals, verticals }: RulingSet): boolean {
     const insetX = span.fontSize / 2;
     return (
         hasRulingAt(horizontals, getCenterY(span), getCenterX(span), span.fontSize / 4) ||
@@ -77,10 +90,9 @@ function isStruck(span: TextSpan, { horizontals, verticals }: Grid): boolean {
     );
 }
 
-/** Assigns the spans between two row edges to columns; a cell that spans columns has its text in the first. */
-function splitBandIntoCells(spans: TextSpan[], grid: Grid): TableLine[] {
+/** Assigns the lines between two row edges to columns; a cell that spans columns has its text in the first. */
+function splitBandIntoCells(lines: Line[], grid: Grid): TableLine[] {
     const { columnEdges, verticals, tolerance } = grid;
-    const lines = groupIntoLines(buildFragments(spans));
     const fragments = lines.flatMap(splitAtWideGaps);
     const isRuled = (edgeIndex: number, y: number): boolean =>
         hasRulingAt(verticals, columnEdges[edgeIndex], y, tolerance);
@@ -126,7 +138,7 @@ function buildRows(bands: TableLine[][], grid: Grid): TextSpan[][][] {
     const rows: TextSpan[][][] = [];
     let openCells: (TextSpan[] | undefined)[] = [];
     bands.forEach((band, bandIndex) => {
-        const bandRows = holdsSeveralRows(band) ? groupIntoRows(band) : [band];
+        const bandRows = holdsSeveralRows(band, bands) ? groupIntoRows(band) : [band];
         const spanRows = bandRows.map((row) =>
             row.length > 0 ? mergeTableLines(row) : grid.columnEdges.slice(1).map(() => []),
         );

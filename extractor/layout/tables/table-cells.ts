@@ -5,7 +5,7 @@ import type { TextSpan } from "../layout-page";
 import { buildFragments, groupIntoLines } from "../page/lines";
 
 /** Builds a table from the spans of each cell, without the rows and columns that have no text. */
-export function createTable(spanRows: readonly TextSpan[][][], bounds?: Box): Table {
+export function createTable(spanRows: readonly TextSpan[][][], grid?: { bounds: Box; columnEdges: number[] }): Table {
     const columnCount = Math.max(0, ...spanRows.map((row) => row.length));
     const columnIndexes = Array.from({ length: columnCount }, (_, index) => index).filter((index) =>
         spanRows.some((row) => row[index]?.length > 0),
@@ -14,8 +14,9 @@ export function createTable(spanRows: readonly TextSpan[][][], bounds?: Box): Ta
         .filter((row) => row.some((spans) => spans.length > 0))
         .map((row) => columnIndexes.map((index) => createCell(row[index] ?? [])));
     const spans = spanRows.flat(2);
-    const { left, top, right, bottom } = bounds ?? getBounds(spans);
-    return { kind: "table", rows, left, top, right, bottom, sourceIndex: spans[0]?.sourceIndex ?? 0 };
+    const { left, top, right, bottom } = grid?.bounds ?? getBounds(spans);
+    const columnOffsets = grid && columnIndexes.map((index) => grid.columnEdges[index] - left);
+    return { kind: "table", rows, columnOffsets, left, top, right, bottom, sourceIndex: spans[0]?.sourceIndex ?? 0 };
 }
 
 /** Returns the index of the interval between edges that holds position, clamped to the outermost intervals. */
@@ -32,9 +33,9 @@ export function getFilledShare(table: Table): number {
     return getShare(table.rows.flat(), (cell) => cell.length > 0);
 }
 
-/** Returns all spans of table. */
-export function getTableSpans(table: Table): TextSpan[] {
-    return table.rows.flat(2).flatMap((line) => line.spans);
+/** Returns the sourceIndex of each span of table. */
+export function getSourceIndexes(table: Table): number[] {
+    return table.rows.flat(2).flatMap((line) => line.spans.map((span) => span.sourceIndex));
 }
 
 function createCell(spans: readonly TextSpan[]): Cell {

@@ -1,4 +1,4 @@
-import { countMatches, getLast, getQuantile, getShare, splitIntoRuns } from "../collections";
+import { countMatches, getLast, getMedian, getShare, splitIntoRuns } from "../collections";
 import type { TextSpan } from "../layout-page";
 import type { Line } from "../page/lines";
 import { isNumericValue, startsLowercase } from "../text/text-patterns";
@@ -15,16 +15,24 @@ const MAX_WRAPPED_PITCH_EM = 1.7;
 /** Rows are padded when the wider baseline distances exceed the narrowest by this ratio. */
 const MIN_ROW_PADDING_RATIO = 1.2;
 const MAX_TIGHT_PITCH_EM = 1.35;
+const MIN_RECORD_SHARE = 0.6;
+const MIN_BODY_LINE_COUNT = 4;
+const MIN_SOURCE_BREAK_COUNT = 2;
 
 /** Groups tableLines that no ruling separates into rows, keeping the lines of a wrapped cell together. */
 export function groupIntoRows(tableLines: readonly TableLine[]): TableLine[][] {
     const pitches = tableLines.slice(1).map((tableLine, index) => getPitchEm(tableLines[index], tableLine));
-    const rowPitch = getQuantile(
+    const rowPitch = getMedian(
         pitches.filter((_, index) => isFull(tableLines[index + 1]) && hasText(tableLines[index + 1].cells[0])),
-        0.5,
     );
-    return splitIntoRuns(tableLines, (tableLine, row) => {
+    const isSourceBreak = findSourceBreaks(tableLines);
+    const breakCount = countMatches(isSourceBreak, Boolean);
+    const isWrittenByCell = breakCount >= MIN_SOURCE_BREAK_COUNT && breakCount < tableLines.length - 1;
+    return splitIntoRuns(tableLines, (tableLine, row, index) => {
         const pitch = getPitchEm(getLast(row), tableLine);
+        if (isWrittenByCell && !stacksNumbers(tableLine, row)) {
+            return isSourceBreak[index] && (countMatches(tableLine.cells, hasText) > 1 || !continuesCells(tableLine));
+        }
         if (pitch < MAX_OVERLAPPING_PITCH_EM) {
             return false;
         }
@@ -41,12 +49,20 @@ export function mergeTableLines(tableLines: readonly TableLine[]): TextSpan[][] 
     return tableLines[0].cells.map((_, columnIndex) => tableLines.flatMap(({ cells }) => cells[columnIndex]));
 }
 
-/** Returns whether band is the body of a table that has no rulings between its rows. */
-export function holdsSeveralRows(band: TableLine[]): boolean {
-    const isRecord = (tableLine: TableLine, index: number): boolean =>
-        countMatches(tableLine.cells, (spans) => spans.length > 0) > 1 &&
-        stacksNumbers(tableLine, band.slice(0, index));
-    return countMatches(band, isRecord) >= Math.max(1, (band.length - 1) * 0.6);
+/** Returns whether band, one of the bands that rulings separate, is several rows that have no rulings between them. */
+export function holdsSeveralRows(band: TableLine[], bands: TableLine[][]): boolean {
+    const isNumericRecord = (tableLine: TableLine, index: number): boolean =>
+        countMatches(tableLine.cells, hasText) > 1 && stacksNumbers(tableLine, band.slice(0, index));
+    if (countMatches(band, isNumericRecord) >= Math.max(1, (band.length - 1) * MIN_RECORD_SHARE)) {
+        return true;
+    }
+    const isWholeBody =
+        band !== bands[0] && band.length >= MIN_BODY_LINE_COUNT && band.length > bands.flat().length / 2;
+    return (
+        isWholeBody &&
+        band[0].cells.length > 2 &&
+        getShare(band, ({ cells }) => cells.every(hasText)) >= MIN_RECORD_SHARE
+    );
 }
 
 /** Returns whether tableLine has a number below a number of row, which one cell would not hold. */
@@ -80,4 +96,19 @@ function isNumericCell(spans: TextSpan[]): boolean {
 
 function getPitchEm(upper: TableLine, lower: TableLine): number {
     return (lower.line.baseline - upper.line.baseline) / lower.line.fontSize;
+}
+
+/** Returns for each line whether the source finishes all lines above it first, as it does between rows written cell by cell. */
+function findSourceBreaks(tableLines: readonly TableLine[]): boolean[] {
+    const indexes = tableLines.map(({ line }) => line.spans.map((span) => span.sourceIndex));
+    const minIndexesFrom = indexes.map((lineIndexes) => Math.min(...lineIndexes));
+    for (let index = indexes.length - 2; index >= 0; index--) {
+        minIndexesFrom[index] = Math.min(minIndexesFrom[index], minIndexesFrom[index + 1]);
+    }
+    let maxIndexAbove = -Infinity;
+    return indexes.map((lineIndexes, index) => {
+        const isBreak = index > 0 && maxIndexAbove < minIndexesFrom[index];
+        maxIndexAbove = Math.max(maxIndexAbove, ...lineIndexes);
+        return isBreak;
+    });
 }

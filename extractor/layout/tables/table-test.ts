@@ -4,26 +4,38 @@ import { endsWithLeader, hasMathSymbol, isNumericValue, isPageNumber } from "../
 import { isMarkerOnly } from "../text/list-markers";
 import { getFilledShare } from "./table-cells";
 
-const MIN_FILLED_CELL_SHARE = 0.55;
+const MIN_FILLED_SHARE = { ruled: 0.4, unruled: 0.55, numeric: 0.7 };
 const MIN_LABEL_SHARE = 0.7;
 const MAX_FORMULA_ROW_SHARE = 0.4;
-const MIN_TWO_COLUMN_ROW_COUNT = 3;
-const EQUATION_NUMBER = /^\([\d.]+[a-z]?\)$/;
+const MIN_RECORD_COUNT = 2;
+const MIN_UNRULED_PAIR_COUNT = 3;
+const MIN_WORD_SHARE = 0.5;
+const MIN_ASCENDING_SHARE = 0.9;
+const WORD = /\p{L}{2}|\p{Lo}/u;
+const EQUATION_NUMBER = /^\(\d{1,2}\.\d{1,2}[a-z]?\)$/;
 
 /** Returns whether aligned text is a table, and not a list, a table of contents, formulas or the labels of a chart. */
 export function isPlausibleTable(table: Table, isRuled: boolean): boolean {
-    const rows = table.rows.map((row) => row.map(getPlainText));
+    const rows = getCellTexts(table);
     const columnCount = rows[0].length;
-    const fullRowCount = countMatches(rows, (row) => countMatches(row, (text) => text !== "") > 1);
-    if (columnCount < 2 || fullRowCount < (columnCount === 2 && !isRuled ? MIN_TWO_COLUMN_ROW_COUNT : 2)) {
-        return false;
-    }
-    if (getFilledShare(table) < MIN_FILLED_CELL_SHARE * (isRuled ? 0.7 : 1)) {
+    const recordCount = countMatches(rows, (row) => countMatches(row, (text) => text !== "") > 1);
+    const minRecordCount = columnCount === 2 && !isRuled ? MIN_UNRULED_PAIR_COUNT : MIN_RECORD_COUNT;
+    const minFilledShare = isRuled ? MIN_FILLED_SHARE.ruled : MIN_FILLED_SHARE.unruled;
+    if (recordCount < minRecordCount || getFilledShare(table) < minFilledShare || isContents(rows)) {
         return false;
     }
     return isRuled
-        ? !isContents(rows)
-        : !isList(rows) && !isContents(rows) && !isFormulaOrCode(table, rows) && hasWords(rows);
+        ? !isChartLike(table)
+        : hasWordHeaders(rows) && !isList(rows) && !isFormulas(rows) && !isCode(table, rows);
+}
+
+/** Returns whether table has gaps and no words in its first row or column, like the value labels of a chart. */
+export function isChartLike(table: Table): boolean {
+    return getFilledShare(table) < MIN_FILLED_SHARE.numeric && !hasWordHeaders(getCellTexts(table));
+}
+
+function getCellTexts(table: Table): string[][] {
+    return table.rows.map((row) => row.map(getPlainText));
 }
 
 function isLabelColumn(rows: string[][], columnIndex: number, isLabel: (text: string) => boolean): boolean {
@@ -52,7 +64,8 @@ function isContents(rows: string[][]): boolean {
         return true;
     }
     const pageNumbers = lastTexts.map(Number).filter(Number.isInteger);
-    const isAscending = getShare(pageNumbers, (value, index) => index === 0 || value >= pageNumbers[index - 1]) >= 0.9;
+    const isAscending =
+        getShare(pageNumbers, (value, index) => index === 0 || value >= pageNumbers[index - 1]) >= MIN_ASCENDING_SHARE;
     const titleColumnIndex = rows[0].length - 2;
     return (
         rows[0].length <= 3 &&
@@ -62,17 +75,17 @@ function isContents(rows: string[][]): boolean {
     );
 }
 
-function isFormulaOrCode(table: Table, rows: string[][]): boolean {
-    const isFormula = (row: string[]): boolean =>
-        row.some((text) => hasMathSymbol(text) || (EQUATION_NUMBER.test(text) && text.includes(".")));
-    return (
-        getShare(rows, isFormula) > MAX_FORMULA_ROW_SHARE ||
-        (getShare(table.rows.flat(2), (line) => line.font.isMonospace) > 0.9 && !rows.flat().some(isNumericValue))
-    );
+function isFormulas(rows: string[][]): boolean {
+    const isFormula = (row: string[]): boolean => row.some((text) => hasMathSymbol(text) || EQUATION_NUMBER.test(text));
+    return getShare(rows, isFormula) > MAX_FORMULA_ROW_SHARE;
 }
 
-/** The ticks and values of a chart have no word in their first row or column. */
-function hasWords(rows: string[][]): boolean {
-    const isWord = (text: string): boolean => /\p{L}{2}|\p{Lo}/u.test(text);
-    return getShare(rows[0], isWord) >= 0.5 || getShare(rows, (row) => isWord(row[0])) >= 0.5;
+function isCode(table: Table, rows: string[][]): boolean {
+    return table.rows.flat(2).every((line) => line.font.isMonospace) && !rows.flat().some(isNumericValue);
+}
+
+/** Returns whether at least half of the first row or of the first column is words. */
+function hasWordHeaders(rows: string[][]): boolean {
+    const isWord = (text: string): boolean => WORD.test(text);
+    return getShare(rows[0], isWord) >= MIN_WORD_SHARE || getShare(rows, (row) => isWord(row[0])) >= MIN_WORD_SHARE;
 }

@@ -1,4 +1,4 @@
-import type { PageItem } from "../blocks";
+import type { PageItem, Table } from "../blocks";
 import { getMedian, getShare } from "../collections";
 import { getBounds, getOverlapX, getWidth } from "../geometry";
 import type { Line } from "../page/lines";
@@ -9,7 +9,7 @@ import { isPlausibleTable } from "./table-test";
 
 const MAX_ROW_GAP_EM = 2.2;
 /** A cell can wrap over this many lines that have no other cell. */
-const MAX_SINGLE_CELL_RUN_LENGTH = 6;
+const MAX_SINGLE_CELL_RUN_LENGTH = 8;
 const MAX_WRAPPED_LINE_GAP_EM = 0.6;
 /** A line belongs to a table when it leaves this share of the previous row's gaps open. */
 const MIN_OPEN_GAP_SHARE = 0.5;
@@ -20,18 +20,35 @@ const MIN_SHARED_GAP_EM = 0.5;
 /** Replaces each run of lines whose gaps align as columns by a table. */
 export function findUnruledTables(lines: Line[], horizontals: readonly Ruling[]): PageItem[] {
     const rows = lines.map(splitIntoCellFragments);
+    const buildTable = (start: number, end: number): Table | undefined => {
+        const tableLines = lines.slice(start, end);
+        const table = buildAlignedTable(tableLines, findRowRulings(tableLines, horizontals));
+        return isPlausibleTable(table, false) ? table : undefined;
+    };
     const items: PageItem[] = [];
-    for (let start = 0; start < lines.length;) {
-        const end = findRunEnd(rows, start);
-        const runLines = lines.slice(start, end);
-        const table =
-            end - start > 1 && hasWideGaps(rows.slice(start, end))
-                ? buildAlignedTable(runLines, findRowRulings(runLines, horizontals))
-                : undefined;
-        items.push(...(table && isPlausibleTable(table, false) ? [table] : runLines));
-        start = end;
+    for (let start = 0, end = 0; start < lines.length; start = end) {
+        end = findRunEnd(rows, start);
+        if ((end - start < 2 && !isBoldAbove(lines, start)) || !hasWideGaps(rows.slice(start, end))) {
+            items.push(...lines.slice(start, end));
+            continue;
+        }
+        // The labels of a header can stand so close together that they form one fragment.
+        const withHeader =
+            items.at(-1) === lines[start - 1] && isBoldAbove(lines, start) ? buildTable(start - 1, end) : undefined;
+        if (withHeader?.rows[0].every((cell) => cell.length > 0 && cell[0].baseline < lines[start].top)) {
+            items[items.length - 1] = withHeader;
+            continue;
+        }
+        const table = buildTable(start, end);
+        items.push(...(table ? [table] : lines.slice(start, end)));
     }
     return items;
+}
+
+function isBoldAbove(lines: Line[], index: number): boolean {
+    return (
+        index > 0 && lines[index - 1].font.isBold && lines[index].top - lines[index - 1].bottom < lines[index].fontSize
+    );
 }
 
 /** Returns the index after the last row that continues the columns of the row at start. */

@@ -5,7 +5,7 @@ export type Vocabulary = ReadonlySet<string>;
 
 const SOFT_HYPHEN = "\u00ad";
 const WORD = /\p{L}+(?:-\p{L}+)*/gu;
-const HYPHENATED_END = /(\p{L}+)[-‐\u00ad]$/u;
+const HYPHENATED_END = /(-?\p{L}+)[-‐\u00ad]$/u;
 const FIRST_WORD = /^\p{L}+/u;
 /** A hyphen before one of these words is suspended, as in "pre- and post-war". */
 const CONJUNCTIONS = new Set(["and", "or", "und", "oder", "bzw", "sowie", "och", "og"]);
@@ -13,6 +13,8 @@ const UNSPACED_END = /[^\s][-‐–—/]$/;
 /** Shorter parts are too often words by chance, as in "in-formation". */
 const MIN_COMPOUND_PART_LENGTH = 3;
 const MAX_WORD_LENGTH = 40;
+/** Fonts draw the Thai vowel sara am as two glyphs, with any tone mark between them. */
+const DECOMPOSED_SARA_AM = /\u0e4d([\u0e48-\u0e4b]?)\u0e32/g;
 
 /** Collects the words of lineTexts, without the halves of words that a line end divides. */
 export function collectVocabulary(lineTexts: readonly string[]): Vocabulary {
@@ -34,7 +36,8 @@ export function joinLines(lineTexts: readonly string[], vocabulary: Vocabulary):
             index + 1 < lineTexts.length ? terminateLine(text, lineTexts[index + 1], vocabulary) : text,
         )
         .join("")
-        .replaceAll(SOFT_HYPHEN, "");
+        .replaceAll(SOFT_HYPHEN, "")
+        .replace(DECOMPOSED_SARA_AM, "$1\u0e33");
 }
 
 function terminateLine(text: string, nextText: string, vocabulary: Vocabulary): string {
@@ -46,7 +49,7 @@ function terminateLine(text: string, nextText: string, vocabulary: Vocabulary): 
     if (head === undefined || tail === undefined || text.endsWith(SOFT_HYPHEN)) {
         return text;
     }
-    if (hasWord(vocabulary, head + tail)) {
+    if (hasWord(vocabulary, head.replace("-", "") + tail)) {
         return text.slice(0, -1);
     }
     if (CONJUNCTIONS.has(tail)) {
@@ -58,7 +61,13 @@ function terminateLine(text: string, nextText: string, vocabulary: Vocabulary): 
 function isCompound(head: string, tail: string, vocabulary: Vocabulary): boolean {
     const changesCase = /\p{Ll}$/u.test(head) !== /^\p{Ll}/u.test(tail);
     const isWord = (part: string): boolean => part.length >= MIN_COMPOUND_PART_LENGTH && hasWord(vocabulary, part);
-    return changesCase || head.length === 1 || hasWord(vocabulary, `${head}-${tail}`) || (isWord(head) && isWord(tail));
+    return (
+        changesCase ||
+        head.length === 1 ||
+        (head.startsWith("-") && isWord(head.slice(1))) ||
+        hasWord(vocabulary, `${head}-${tail}`) ||
+        (isWord(head) && isWord(tail))
+    );
 }
 
 function hasWord(vocabulary: Vocabulary, word: string): boolean {
