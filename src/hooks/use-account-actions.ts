@@ -9,6 +9,7 @@ import { needsChannelUpload } from "@/models/channel";
 import { needsUpload } from "@/models/document";
 import { isUnsent } from "@/models/message";
 import { getOriginalPath } from "@/storage/document-storage";
+import { readScanDraft } from "@/storage/scan-draft-storage";
 import type { Store } from "@/storage/store";
 
 /** Counts the Documents that exist in full on this phone only, which includes failed ones: those are never uploaded. */
@@ -58,6 +59,9 @@ export function useSignOut(): () => Promise<void> {
         const count = await countLocalDocuments(store);
         if (count > 0) {
             return t("signOut.localDocuments", { count });
+        }
+        if ((await readScanDraft(store)).pages.length > 0) {
+            return t("signOut.unfinishedScan");
         }
         return hasPendingChanges(store) ? t("signOut.pendingChanges") : null;
     }
