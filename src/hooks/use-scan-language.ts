@@ -3,13 +3,8 @@ import { useTranslation } from "react-i18next";
 import { usePreferences } from "@/context/preferences-context";
 import { useLanguagePicker } from "@/hooks/use-language-picker";
 import type { LanguageCode } from "@/models/api";
-import { getRecognitionScript, type RecognitionScript } from "@/models/recognition-script";
+import { getRecognitionScript, type RecognitionLanguage } from "@/models/recognition-script";
 import { getDeviceLanguage } from "@/utils/languages";
-
-export interface RecognitionLanguage {
-    language: LanguageCode;
-    script: RecognitionScript;
-}
 
 interface ScanLanguage {
     /** Null until the user has chosen one; the phone's language is no guide to a foreign page's. */

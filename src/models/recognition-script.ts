@@ -3,6 +3,11 @@ import type { LanguageCode } from "@/models/api";
 /** The scripts that ML Kit reads. It returns nonsense, and no error, for any other. */
 export type RecognitionScript = "Latin" | "Chinese" | "Devanagari" | "Japanese" | "Korean";
 
+export interface RecognitionLanguage {
+    language: LanguageCode;
+    script: RecognitionScript;
+}
+
 // prettier-ignore
 const LANGUAGES_BY_SCRIPT: Record<RecognitionScript, LanguageCode[]> = {
     Latin: [

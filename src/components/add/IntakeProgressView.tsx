@@ -18,18 +18,24 @@ interface IntakeProgressViewProps {
 const LOADING_FRACTION = 0.15;
 const LINE_WIDTHS = ["55%", "100%", "88%", "96%", "70%", "92%", "48%"] as const;
 
+function getPageLabel(pageIndex: number, pageCount: number): string {
+    return t("add.progress.page", { position: Math.min(pageIndex + 1, pageCount), total: pageCount });
+}
+
 function describeProgress(progress: IntakeProgress): { label: string; fraction: number } {
     switch (progress.stage) {
         case "loading":
             return { label: t("add.progress.loading"), fraction: progress.fraction * LOADING_FRACTION };
         case "reading":
             return {
-                label: t("add.progress.reading"),
+                label: progress.pageCount
+                    ? getPageLabel(Math.floor(progress.fraction * progress.pageCount), progress.pageCount)
+                    : t("add.progress.reading"),
                 fraction: LOADING_FRACTION + progress.fraction * (1 - LOADING_FRACTION),
             };
         case "recognizing":
             return {
-                label: t("add.progress.recognizing", { position: progress.pageIndex + 1, total: progress.pageCount }),
+                label: getPageLabel(progress.pageIndex, progress.pageCount),
                 fraction: progress.pageIndex / progress.pageCount,
             };
         case "saving":

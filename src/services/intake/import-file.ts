@@ -1,7 +1,7 @@
 import { t } from "i18next";
 
 import type { DocumentRecord } from "@/models/document";
-import { getClaimedType, getTitleFromFileName, type PickedFile } from "@/models/picked-file";
+import { getTitleFromFileName, type PickedFile } from "@/models/picked-file";
 import type { RecognitionScript } from "@/models/recognition-script";
 import {
     ExtractionError,
@@ -14,7 +14,7 @@ import {
     assertNotCancelled,
     assertWithinPlan,
     getHeadingTitle,
-    isTextMissing,
+    recoverTextlessDocument,
     runInWorkDirectory,
     type IntakeJob,
 } from "@/services/intake/intake-job";
@@ -55,12 +55,10 @@ async function recognizePdfPage(
 async function extractDocument(job: ImportJob, source: ByteSource, directory: string): Promise<ExtractedDocument> {
     const { services, file, password, signal, onProgress } = job;
     let script: RecognitionScript | null = null;
-    let imagePageCount = 0;
     // The extractor reports any failure of `recognizePage` as an internal error, which would hide a full disk.
     let recognitionError: unknown;
 
     async function recognizePage(page: PageToRecognize): Promise<RecognizedPage | "skip_remaining"> {
-        imagePageCount = page.count;
         script ??= await job.requestScript(page.count);
         if (!script) {
             return "skip_remaining";
@@ -78,23 +76,14 @@ async function extractDocument(job: ImportJob, source: ByteSource, directory: st
             password,
             signal,
             recognizePage,
-            onProgress({ stage, fraction }) {
+            onProgress({ stage, fraction, pageCount }) {
                 if (stage !== "recognizing") {
-                    onProgress({ stage, fraction });
+                    onProgress({ stage, fraction, pageCount });
                 }
             },
         });
     } catch (error) {
-        if (!isTextMissing(error)) {
-            throw recognitionError ?? error;
-        }
-        return {
-            sourceType: imagePageCount > 0 ? "pdf" : (getClaimedType(file.name) ?? "txt"),
-            pageCount: Math.max(imagePageCount, 1),
-            detectedLanguage: null,
-            sections: [],
-            unreadablePages: [],
-        };
+        return recoverTextlessDocument(recognitionError ?? error);
     }
 }
 

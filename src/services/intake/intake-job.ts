@@ -6,7 +6,7 @@ import type { Services } from "@/services/services";
 import type { Store } from "@/storage/store";
 
 export type IntakeProgress =
-    | { stage: "loading" | "reading"; fraction: number }
+    | { stage: "loading" | "reading"; fraction: number; pageCount?: number }
     | { stage: "recognizing"; pageIndex: number; pageCount: number }
     | { stage: "saving" };
 
@@ -58,9 +58,12 @@ export function assertNotCancelled({ signal }: IntakeJob): void {
     }
 }
 
-/** Tells whether `error` reports a well-formed document in which no text was found. */
-export function isTextMissing(error: unknown): boolean {
-    return error instanceof ExtractionError && error.code === "no_text" && error.reason !== "empty_file";
+/** Returns a document without Sections if `error` reports a well-formed one with no text, and otherwise throws it. */
+export function recoverTextlessDocument(error: unknown): ExtractedDocument {
+    if (error instanceof ExtractionError && error.document) {
+        return { ...error.document, detectedLanguage: null, sections: [], unreadablePages: [] };
+    }
+    throw error;
 }
 
 /** Returns the first heading on page 1 as a title, or null if there is none. */
