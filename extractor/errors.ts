@@ -1,4 +1,5 @@
-// The app bundles this module, so it imports nothing.
+// The app bundles this module, so it imports only types.
+import type { DocumentSummary } from "./sections";
 
 const ERROR_CODE_BY_REASON = {
     unknown_format: "unsupported_type",
@@ -34,18 +35,22 @@ export type ExtractionErrorCode = (typeof ERROR_CODE_BY_REASON)[ExtractionErrorR
 export interface SerializedError {
     reason: ExtractionErrorReason;
     message: string;
+    document?: DocumentSummary;
 }
 
 /** A failed extractor operation; `message` is for logs, `code` and `reason` select the user's message. */
 export class ExtractionError extends Error {
     readonly code: ExtractionErrorCode;
     readonly reason: ExtractionErrorReason;
+    /** Set when the file was parsed and held no text. */
+    readonly document?: DocumentSummary;
 
-    constructor(reason: ExtractionErrorReason, message: string) {
+    constructor(reason: ExtractionErrorReason, message: string, document?: DocumentSummary) {
         super(message);
         this.name = "ExtractionError";
         this.code = ERROR_CODE_BY_REASON[reason];
         this.reason = reason;
+        this.document = document;
     }
 }
 
@@ -56,6 +61,11 @@ export function toExtractionError(error: unknown, fallbackReason: ExtractionErro
 
 /** Converts `error` to plain data; an error of another class gets `fallbackReason`. */
 export function serializeError(error: unknown, fallbackReason: ExtractionErrorReason): SerializedError {
-    const { reason, message } = toExtractionError(error, fallbackReason);
-    return { reason, message };
+    const { reason, message, document } = toExtractionError(error, fallbackReason);
+    return { reason, message, document };
+}
+
+/** Restores the error that `serializeError` converted. */
+export function deserializeError({ reason, message, document }: SerializedError): ExtractionError {
+    return new ExtractionError(reason, message, document);
 }

@@ -1,7 +1,7 @@
 import "./page/polyfills";
 import { serializeError } from "./errors";
 import { PageSession } from "./page/page-session";
-import type { PageMessage, PageRequest } from "./protocol";
+import type { PageMessage, PageRequest, ReadingProgress } from "./protocol";
 
 declare global {
     interface Window {
@@ -19,10 +19,10 @@ function postToHost(message: PageMessage): void {
     window.ReactNativeWebView.postMessage(JSON.stringify(message));
 }
 
-function postProgress(fraction: number): void {
+function postProgress(progress: ReadingProgress): void {
     if (performance.now() - lastProgressTime >= PROGRESS_INTERVAL_MS) {
         lastProgressTime = performance.now();
-        postToHost({ type: "progress", fraction });
+        postToHost({ type: "progress", progress });
     }
 }
 

@@ -14,6 +14,13 @@ export interface RenderedPage extends PageImage {
     pageCount: number;
 }
 
+export interface ReadingProgress {
+    /** The completed part, from 0 to 1. */
+    fraction: number;
+    /** Known in advance only for a PDF. */
+    pageCount?: number;
+}
+
 /** The methods that the host calls on the page, one at a time. The page holds one current file. */
 export interface PageMethods {
     /** Replaces the current file with an empty one of `sizeBytes`, releasing everything read from the previous one. */
@@ -45,6 +52,6 @@ export interface PageRequest<Method extends PageMethod = PageMethod> {
 /** A message from the page to the host, sent as JSON. A result's JSON arrives in one or more parts. */
 export type PageMessage =
     | { type: "ready" }
-    | { type: "progress"; fraction: number }
+    | { type: "progress"; progress: ReadingProgress }
     | { type: "result"; jsonPart: string; isLastPart: boolean }
     | { type: "error"; error: SerializedError };

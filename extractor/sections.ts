@@ -18,10 +18,13 @@ export interface ExtractedSection {
 /** The format that the file's signature shows; RTF counts as `doc`. */
 export type SourceType = "pdf" | "doc" | "docx" | "txt" | "scan";
 
-/** What a parser reads from one file. */
-export interface ParsedDocument {
+export interface DocumentSummary {
     sourceType: SourceType;
     pageCount: number;
+}
+
+/** What a parser reads from one file. */
+export interface ParsedDocument extends DocumentSummary {
     sections: ExtractedSection[];
 }
 

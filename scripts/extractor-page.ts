@@ -1,6 +1,7 @@
 import { build } from "esbuild";
 import { mkdir, readdir, readFile, rename, writeFile } from "node:fs/promises";
 import { dirname, join, resolve } from "node:path";
+import { deflateRawSync } from "node:zlib";
 
 const PROJECT_DIRECTORY = resolve(__dirname, "..");
 const PDFJS_DIRECTORY = join(PROJECT_DIRECTORY, "node_modules/pdfjs-dist");
@@ -79,5 +80,5 @@ async function embedPdfjsResources(): Promise<string[]> {
 }
 
 function embedResource(path: string, bytes: Buffer): string {
-    return `<script type="application/octet-stream" id="${path}">${bytes.toString("base64")}</script>`;
+    return `<script type="application/octet-stream" id="${path}">${deflateRawSync(bytes).toString("base64")}</script>`;
 }

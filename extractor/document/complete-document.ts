@@ -9,7 +9,8 @@ export function completeDocument(document: ParsedDocument, unreadablePages: numb
     const sections = sanitizeSections(document.sections);
     if (sections.length === 0) {
         const reason = unreadablePages.length > 0 ? "unreadable_pages" : "blank_document";
-        throw new ExtractionError(reason, `No text found: pageCount=${document.pageCount}`);
+        const { sourceType, pageCount } = document;
+        throw new ExtractionError(reason, `No text found: pageCount=${pageCount}`, { sourceType, pageCount });
     }
     const text = sections.map(getSectionText).join(" ");
     assertWithinLimit("character_count", text.length);

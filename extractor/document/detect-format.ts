@@ -1,7 +1,6 @@
 import { ExtractionError } from "../errors";
 
-/** The parser that reads a file; `doc` also reads RTF. */
-export type FileFormat = "pdf" | "docx" | "doc" | "txt";
+export type FileFormat = "pdf" | "docx" | "doc" | "rtf" | "txt";
 
 /** PDF readers accept a header anywhere in this many leading bytes. */
 const HEADER_LENGTH = 1024;
@@ -9,7 +8,7 @@ const HEADER_LENGTH = 1024;
 const DOCUMENT_SIGNATURES: [FileFormat, RegExp][] = [
     ["docx", /^PK\x03\x04/],
     ["doc", /^\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1/],
-    ["doc", /^(\xef\xbb\xbf)?\s*\{\\rtf/],
+    ["rtf", /^(\xef\xbb\xbf)?\s*\{\\rtf/],
     // A header followed by a binary comment or an object, which prose that quotes a header lacks.
     ["pdf", /^%PDF-|%PDF-\d\.\d\s+(%|\d+ \d+ obj)/],
 ];

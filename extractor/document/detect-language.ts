@@ -18,8 +18,9 @@ const TAG_BY_LANGUAGE: Record<string, string> = { hnj: "hmn", nob: "no", tgl: "f
 /** franc reads no more than this many characters of its input. */
 const SAMPLE_LENGTH = 2048;
 const MAX_SAMPLE_COUNT = 9;
-/** Measured in UTF-8, because a few characters identify Chinese or Thai while Latin text needs several words. */
-const MIN_TEXT_BYTES = 30;
+/** A few characters identify Chinese or Thai, while the many languages in Latin letters need a sentence or two. */
+const MIN_LATIN_LETTER_COUNT = 60;
+const MIN_OTHER_LETTER_COUNT = 10;
 
 /** Frequent characters that only one of the two Chinese scripts has. */
 const SIMPLIFIED_CHARACTERS = /[们这个为来说国时会对过发学经现动实开关与应长无东义务当电书报业产区间条约认请从]/g;
@@ -28,7 +29,7 @@ const TRADITIONAL_CHARACTERS = /[們這個為來說國時會對過發學經現�
 /** Returns the BCP 47 tag of the language of most of `text`, or null if it is too short or has no known language. */
 export function detectLanguage(text: string): string | null {
     const samples = takeSamples(text);
-    if (new TextEncoder().encode(samples.join("")).length < MIN_TEXT_BYTES) {
+    if (!hasEnoughLetters(samples.join(""))) {
         return null;
     }
     const letterCountByLanguage = new Map<string, number>();
@@ -56,6 +57,14 @@ function takeSamples(text: string): string[] {
             .slice(index * stride, index * stride + Math.min(stride, SAMPLE_LENGTH))
             .replace(/https?:\/\/\S+|[^\p{L}\p{M}]+/gu, " ")
             .trim(),
+    );
+}
+
+function hasEnoughLetters(words: string): boolean {
+    const letters = [...new Set(words.split(" "))].join("");
+    return (
+        letters.length >= MIN_LATIN_LETTER_COUNT ||
+        letters.replace(/\p{Script=Latin}/gu, "").length >= MIN_OTHER_LETTER_COUNT
     );
 }
 

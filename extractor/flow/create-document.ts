@@ -4,7 +4,7 @@ import { type FlowBlock, type FlowNote, type FlowTable, getBlockText } from "./f
 import { findHeadingLevels } from "./heading-levels";
 import { ListLevelTracker } from "./list-levels";
 import { paginate } from "./paginate";
-import { splitTypedMarker } from "./typed-marker";
+import { isIsolatedMarker, splitTypedMarker } from "./typed-marker";
 
 /** Two letters in a row that are no Roman numeral or repeated letter, or a Chinese or Korean word such as 第 or 조. */
 const WORD_IN_MARKER = /(?!\b(?:[ivxlcdm]+|([a-z])\1+)\b)(?<!\p{L})\p{L}{2,}|[第条條章节節款项項제조장]/iu;
@@ -19,9 +19,9 @@ export interface FlowDocument {
 /** Classifies the blocks of a Word or text file as Sections, with each page's footnotes at the end of that page. */
 export function createDocument({ sourceType, blocks, endnotes = [], declaredPageCount }: FlowDocument): ParsedDocument {
     const { pages, pageCount } = paginate(blocks, declaredPageCount);
-    const content = blocks.flatMap((block, index) =>
-        block.kind === "table" || block.text !== "" ? [{ block: resolveMarker(block), page: pages[index] }] : [],
-    );
+    const content = resolveMarkers(blocks)
+        .map((block, index) => ({ block, page: pages[index] }))
+        .filter(({ block }) => block.kind === "table" || block.text !== "");
     assertWithinLimit("section_count", content.length);
     const headingLevels = findHeadingLevels(content.map(({ block }) => block));
     const listLevels = new ListLevelTracker();
@@ -44,14 +44,24 @@ export function createDocument({ sourceType, blocks, endnotes = [], declaredPage
 }
 
 /** Leaves in `marker` only what needs no translation: a typed "4.2" moves into it, an automatic "Article 4" out of it. */
-function resolveMarker(block: FlowBlock): FlowBlock {
-    if (block.kind === "table") {
-        return block;
-    }
-    if (block.marker === undefined) {
-        return { ...block, ...splitTypedMarker(block.text) };
-    }
-    return WORD_IN_MARKER.test(block.marker) ? { ...block, marker: undefined, text: getBlockText(block) } : block;
+function resolveMarkers(blocks: FlowBlock[]): FlowBlock[] {
+    const markers = new Set(
+        blocks.map((block) =>
+            block.kind === "table" ? undefined : (block.marker ?? splitTypedMarker(block.text).marker),
+        ),
+    );
+    return blocks.map((block) => {
+        if (block.kind === "table") {
+            return block;
+        }
+        if (block.marker !== undefined) {
+            return WORD_IN_MARKER.test(block.marker)
+                ? { ...block, marker: undefined, text: getBlockText(block) }
+                : block;
+        }
+        const { marker, text } = splitTypedMarker(block.text);
+        return marker === undefined || isIsolatedMarker(marker, markers) ? block : { ...block, marker, text };
+    });
 }
 
 function createSection(

@@ -53,11 +53,11 @@ export function joinBlockTexts(blocks: FlowBlock[]): string {
     return blocks.map(getBlockText).filter(Boolean).join("\n");
 }
 
-/** Trims each line, drops empty lines, and replaces each run of tabs and spaces with one space. */
+/** Trims each line, drops empty lines, and leaves one ordinary space between words. */
 export function normalizeWhitespace(text: string): string {
     return text
         .split("\n")
-        .map((line) => line.replace(/[ \t]+/g, " ").trim())
+        .map((line) => line.replace(/[ \t\u00a0]{2,}|\t|(?<=\p{L})\u00a0(?=\p{L})/gu, " ").trim())
         .filter(Boolean)
         .join("\n");
 }

@@ -55,6 +55,11 @@ function selectHeadings(candidates: FlowParagraph[]): FlowParagraph[] {
     return headings.length <= MAX_CONSECUTIVE_HEADING_COUNT ? headings : headings.slice(-1);
 }
 
+/** "Governing Law." is a title; "Pay the rent." is a sentence. */
+function isTitleWithFullStop(text: string): boolean {
+    return /^[^.]+\.$/.test(text) && !/(^|\s)\p{Ll}{4}/u.test(text);
+}
+
 function isHeadingCandidate(block: FlowBlock): block is FlowParagraph {
     if (block.kind !== "paragraph" || !block.isProminent || block.outlineLevel !== undefined) {
         return false;
@@ -63,7 +68,8 @@ function isHeadingCandidate(block: FlowBlock): block is FlowParagraph {
     return (
         text.length <= MAX_INFERRED_HEADING_LENGTH &&
         /\p{L}/u.test(text) &&
-        !SENTENCE_END.test(text) &&
+        !/^\p{Ll}+(\s|$)/u.test(text) &&
+        (!SENTENCE_END.test(text) || (getNumberDepth(marker) > 0 && isTitleWithFullStop(text))) &&
         !(marker !== undefined && isBullet(marker))
     );
 }

@@ -2,6 +2,7 @@ import type { FlowParagraph } from "./flow-block";
 import { getMarkerPattern, isBullet } from "./typed-marker";
 
 const MAX_LEVEL = 9;
+const FIRST_MARKER = /^\W?[1ai]\W$/i;
 
 interface OpenLevel {
     level: number;
@@ -18,7 +19,7 @@ export class ListLevelTracker {
     addItem({ marker = "", listLevel = 1, indent = 0 }: FlowParagraph): number {
         const pattern = getMarkerPattern(marker, this.openLevels.at(-1)?.marker);
         // Word's "List Bullet 2" and lists that are nested by indenting state level 1, so only deeper levels are trusted.
-        const level = listLevel > 1 ? listLevel : this.inferLevel(pattern, indent);
+        const level = listLevel > 1 ? listLevel : this.inferLevel(marker, pattern, indent);
         this.openLevels = [...this.openLevels.filter((open) => open.level < level), { level, marker, pattern, indent }];
         return level;
     }
@@ -28,12 +29,13 @@ export class ListLevelTracker {
         this.openLevels = [];
     }
 
-    private inferLevel(pattern: string, indent: number): number {
-        const sibling = this.openLevels.findLast(
-            (open) => open.pattern === pattern && (open.indent === indent || !isBullet(pattern)),
-        );
-        const isNestedRestart = sibling !== undefined && indent > sibling.indent && !isBullet(pattern);
-        if (sibling && !isNestedRestart) {
+    private inferLevel(marker: string, pattern: string, indent: number): number {
+        const siblings = this.openLevels.filter((open) => open.pattern === pattern);
+        // Right-aligned numbers differ in indent, so only a bullet or a restarted number can start a level by its indent.
+        const canStartLevel = isBullet(marker) || FIRST_MARKER.test(marker);
+        const sibling =
+            siblings.findLast((open) => open.indent === indent) ?? (canStartLevel ? undefined : siblings.at(-1));
+        if (sibling) {
             return sibling.level;
         }
         const parent = this.openLevels.findLast(

@@ -6,6 +6,7 @@ const MARKER_PATTERNS = [
     // A lowercase word after "1.5" or "3." continues a quantity or an ordinal, as in "1.5 million".
     new RegExp(String.raw`^(${DOTTED_NUMBER}\.?|§ ?\d{1,3}[a-z]?)\s+(?![\p{Ll}\d%])`, "u"),
     new RegExp(String.raw`^(${ORDINAL}\.)\s+(?!\p{L}\.)`, "u"),
+    /^(\d{1,2}\.)(?=\p{Lu}\p{Ll})/u,
     /^(（[一二三四五六七八九十\d]{1,3}）|[一二三四五六七八九十\d]{1,3}、|[①-⑳])\s*/u,
 ];
 /** "1. März 2027" is a date. */
@@ -24,6 +25,19 @@ export function splitTypedMarker(text: string): MarkedText {
     }
     const marker = /^[-*+·]$/.test(match[1]) ? "•" : match[1];
     return { marker, text: text.slice(match[0].length) };
+}
+
+/** Returns whether a marker such as "J." or "30." has no neighbour in `markers`, and so is an initial or an ordinal. */
+export function isIsolatedMarker(marker: string, markers: Set<string | undefined>): boolean {
+    const [, number, letter] = /^(?:(\d+)|(\p{L}))\.$/u.exec(marker) ?? [];
+    if (number === "1" || (!number && !letter)) {
+        return false;
+    }
+    const neighbours = [-1, 1].map((step) =>
+        number ? Number(number) + step : String.fromCharCode(letter.charCodeAt(0) + step),
+    );
+    const romanNeighbours = /[ivx]/i.test(marker) ? ["II", "IV", "ii", "iv"] : [];
+    return ![...neighbours, ...romanNeighbours].some((neighbour) => markers.has(`${neighbour}.`));
 }
 
 /** Returns whether `marker` is a bullet rather than a number or letter. */

@@ -6,7 +6,7 @@ import { analyzeLayout } from "../layout/analyze-layout";
 import { convertRecognizedPage } from "../layout/recognized-page";
 import { assertWithinLimit } from "../limits";
 import { readPdfPages } from "../pdf/read-pdf-pages";
-import type { PageMethods, PageParams, PageResult, RenderedPage } from "../protocol";
+import type { PageMethods, PageParams, PageResult, ReadingProgress, RenderedPage } from "../protocol";
 import type { ExtractedDocument, ParsedDocument } from "../sections";
 import { createScanPdf } from "./create-scan-pdf";
 import { openPdf } from "./open-pdf";
@@ -27,7 +27,7 @@ interface CurrentFile {
 export class PageSession implements PageMethods {
     private file: CurrentFile = { bytes: new Uint8Array() };
 
-    constructor(private readonly onProgress: (fraction: number) => void) {}
+    constructor(private readonly onProgress: (progress: ReadingProgress) => void) {}
 
     async createFile({ sizeBytes }: PageParams<"createFile">): Promise<void> {
         await this.file.pdf?.destroy();
@@ -41,13 +41,17 @@ export class PageSession implements PageMethods {
     async readDocument({ password }: PageParams<"readDocument">): Promise<PageResult<"readDocument">> {
         const format = detectFormat(this.file.bytes);
         if (format !== "pdf") {
-            this.file.parsedDocument = await parseInWorker(format, this.file.bytes, this.onProgress);
+            this.file.parsedDocument = await parseInWorker(format, this.file.bytes, (fraction) =>
+                this.onProgress({ fraction }),
+            );
             return { pageNumbersToRecognize: [] };
         }
         const pdf = await this.getPdf(password);
         assertWithinLimit("page_count", pdf.numPages);
         try {
-            this.file.pdfContent = await readPdfPages(pdf, (pageCount) => this.onProgress(pageCount / pdf.numPages));
+            this.file.pdfContent = await readPdfPages(pdf, (completedCount) =>
+                this.onProgress({ fraction: completedCount / pdf.numPages, pageCount: pdf.numPages }),
+            );
         } catch (error) {
             throw toExtractionError(error, "malformed_file");
         }

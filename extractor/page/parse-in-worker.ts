@@ -1,4 +1,4 @@
-import { ExtractionError } from "../errors";
+import { deserializeError, ExtractionError } from "../errors";
 import type { ParsedDocument } from "../sections";
 import type { ParserMessage, ParserRequest } from "./parser-worker";
 import { readResource, startWorker } from "./resources";
@@ -10,7 +10,9 @@ export async function parseInWorker(
     onProgress: (fraction: number) => void,
 ): Promise<ParsedDocument> {
     const request: ParserRequest =
-        format === "doc" ? { format, bytes, anydocWasm: readResource("anydoc.wasm") } : { format, bytes };
+        format === "doc" || format === "rtf"
+            ? { format, bytes, anydocWasm: readResource("anydoc.wasm") }
+            : { format, bytes };
     const worker = startWorker("parser-worker.js");
     try {
         return await new Promise((resolve, reject) => {
@@ -22,7 +24,7 @@ export async function parseInWorker(
                     case "result":
                         return resolve(message.document);
                     case "error":
-                        return reject(new ExtractionError(message.error.reason, message.error.message));
+                        return reject(deserializeError(message.error));
                 }
             };
             worker.postMessage(request, [bytes.buffer]);

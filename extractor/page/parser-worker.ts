@@ -7,7 +7,7 @@ import { readDocx } from "../word/docx/read-docx";
 
 export type ParserRequest =
     | { format: "docx" | "txt"; bytes: Uint8Array }
-    | { format: "doc"; bytes: Uint8Array; anydocWasm: Uint8Array<ArrayBuffer> };
+    | { format: "doc" | "rtf"; bytes: Uint8Array; anydocWasm: Uint8Array<ArrayBuffer> };
 
 export type ParserMessage =
     | { type: "progress"; fraction: number }
@@ -25,8 +25,9 @@ async function parseFile(request: ParserRequest): Promise<ParsedDocument> {
         case "docx":
             return readDocx(request.bytes, (fraction) => postToPage({ type: "progress", fraction }));
         case "doc":
+        case "rtf":
             initSync({ module: request.anydocWasm });
-            return readDoc(request.bytes);
+            return readDoc(request.bytes, request.format);
     }
 }
 

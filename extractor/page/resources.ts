@@ -1,3 +1,5 @@
+import { inflateSync } from "fflate";
+
 /** Decodes standard base64 to bytes. */
 export function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {
     const binary = atob(base64);
@@ -8,13 +10,13 @@ export function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {
     return bytes;
 }
 
-/** Returns the bytes of the file that the build embedded in the page under `path`. */
+/** Returns the bytes of the file that the build compressed and embedded in the page under `path`. */
 export function readResource(path: string): Uint8Array<ArrayBuffer> {
     const base64 = document.getElementById(path)?.textContent;
     if (!base64) {
         throw new Error(`Embedded resource not found: path=${path}`);
     }
-    return decodeBase64(base64);
+    return inflateSync(decodeBase64(base64));
 }
 
 const workerUrlByPath = new Map<string, string>();

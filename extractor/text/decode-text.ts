@@ -4,15 +4,22 @@ import { ExtractionError } from "../errors";
 /** chardet runs about thirty recognizers over its whole input, so it gets a sample. */
 const SAMPLE_SIZE_BYTES = 64 * 1024;
 /** Text has next to no control characters; compressed or executable data has about ten percent. */
-const MAX_CONTROL_CHARACTER_SHARE = 0.02;
+const MAX_INVALID_CHARACTER_SHARE = 0.02;
 const CONTROL_CHARACTERS = /[\0-\x08\x0e-\x19\x1c-\x1f]/g;
+const REPLACEMENT_CHARACTERS = /\ufffd/g;
 
 /** Decodes a text file in the encoding that its content shows, and refuses binary data. */
 export function decodeText(bytes: Uint8Array): string {
-    const text = createDecoder(detect(takeSample(bytes)) ?? "utf-8").decode(bytes);
-    const start = text.slice(0, SAMPLE_SIZE_BYTES).replace(/\0+$/, "");
-    if ((start.match(CONTROL_CHARACTERS)?.length ?? 0) > Math.max(1, start.length * MAX_CONTROL_CHARACTER_SHARE)) {
+    const encoding = detect(takeSample(bytes)) ?? "utf-8";
+    const text = createDecoder(encoding).decode(bytes);
+    const start = text.slice(0, SAMPLE_SIZE_BYTES).replace(/\0{2,}/g, "");
+    const isFrequent = (pattern: RegExp): boolean =>
+        (start.match(pattern)?.length ?? 0) > Math.max(1, start.length * MAX_INVALID_CHARACTER_SHARE);
+    if (isFrequent(CONTROL_CHARACTERS)) {
         throw new ExtractionError("unknown_format", "The file has no known signature and is not text");
+    }
+    if (isFrequent(REPLACEMENT_CHARACTERS)) {
+        throw new ExtractionError("text_encoding", `The text is not valid in the detected encoding=${encoding}`);
     }
     return text;
 }

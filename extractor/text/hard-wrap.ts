@@ -1,4 +1,4 @@
-import { splitTypedMarker } from "../flow/typed-marker";
+import { getNumberDepth, splitTypedMarker } from "../flow/typed-marker";
 import { getQuantile } from "../layout/collections";
 
 /** Editors and mail programs wrap between these widths. */
@@ -31,16 +31,17 @@ export function findWrapWidth(lines: string[]): number | undefined {
 export function isContinuation(firstLine: string, line: string, nextLine: string, wrapWidth?: number): boolean {
     const nextText = nextLine.trimStart();
     const endsSentence = SENTENCE_END.test(line);
-    const isInListItem = splitTypedMarker(firstLine.trimStart()).marker !== undefined;
+    const itemMarker = splitTypedMarker(firstLine.trimStart()).marker;
     const nextWordLength = UNSPACED_CHARACTER.test(nextText[0]) ? 1 : nextText.split(" ", 1)[0].length;
     const isFull = wrapWidth !== undefined && getColumnCount(line) + 1 + nextWordLength > wrapWidth * FULL_LINE_SHARE;
     const { marker } = splitTypedMarker(nextText);
     if (marker !== undefined) {
         // Wrapping can bring a number to the start of a line: "... as set out in clause" / "4. The Tenant ...".
-        return isFull && !isInListItem && /\p{Ll}$/u.test(line) && /^\d[\d.]*$/.test(marker) && marker !== "1.";
+        const isItemNumber = marker === "1." || getNumberDepth(marker) === 0 || getNumberDepth(itemMarker) > 0;
+        return isFull && !isItemNumber && /\p{Ll}$/u.test(line);
     }
     const indentChange = getIndent(nextLine) - getIndent(line);
-    if (indentChange > 0 && line === firstLine && isInListItem) {
+    if (indentChange > 0 && line === firstLine && itemMarker !== undefined) {
         return isFull || /^\p{Ll}/u.test(nextText);
     }
     if (endsSentence) {

@@ -2,41 +2,40 @@ import { createDocument } from "../flow/create-document";
 import { type FlowBlock, type FlowParagraph, normalizeWhitespace } from "../flow/flow-block";
 import { splitTypedMarker } from "../flow/typed-marker";
 import { splitIntoRuns } from "../layout/collections";
-import { assertWithinLimit } from "../limits";
 import type { ParsedDocument } from "../sections";
 import { decodeText } from "./decode-text";
 import { findWrapWidth, getIndent, isContinuation, joinLines } from "./hard-wrap";
+import { splitLines } from "./split-lines";
 import { countTableLikeLines, readTable } from "./text-tables";
 
-/** Windows (also doubled by a transfer), classic Mac OS, Unix and Unicode line endings, and Word's vertical tab. */
-const LINE_ENDING = /\r\r\n|\r\n|[\n\r\v\x85\u2028\u2029]/;
-const PAGE_BREAK = "\f";
 const MARKDOWN_HEADING = /^(#{1,6}) +(\S.*)$/;
 /** A heading's underline, or a separator. */
-const RULE = /^\s*([-=_*~─═])(?: ?\1){2,}$/;
+const RULE = /^\s*([-=_*#~─═])(?: ?\1){2,200}$/;
+const BOXED_LINE = /^\s*([*#]).*\1$/;
 const MAX_HEADING_LENGTH = 80;
 
 /** Reads a plain text file: its headings, paragraphs, lists and simple tables. */
 export function readText(bytes: Uint8Array): ParsedDocument {
-    const text = decodeText(bytes);
-    assertWithinLimit("character_count", text.replace(/\s+/g, " ").length);
-    const pages = text.split(PAGE_BREAK).map((page) => page.split(LINE_ENDING).map(normalizeLine));
+    const pages = splitLines(decodeText(bytes));
     const wrapWidth = findWrapWidth(pages.flat());
     const blocks = pages.flatMap((lines, index): FlowBlock[] => [
         // In a file with form feeds, they are the only page breaks.
         { kind: "paragraph", text: "", leadingBreaks: index > 0 ? ["rendered"] : [] },
-        ...splitIntoRuns(lines, (line, [first]) => (line === "") !== (first === ""))
-            .filter(([first]) => first !== "")
+        ...splitAtBlankLines(lines)
+            .flatMap(removeBox)
             .flatMap((group) => readLineGroup(group, wrapWidth)),
     ]);
     return createDocument({ sourceType: "txt", blocks });
 }
 
-function normalizeLine(line: string): string {
-    return line
-        .replace(/[\0\x1a\u200b\ufeff]/g, "")
-        .normalize("NFC")
-        .trimEnd();
+function splitAtBlankLines(lines: string[]): string[][] {
+    return splitIntoRuns(lines, (line, [first]) => (line === "") !== (first === "")).filter(([first]) => first !== "");
+}
+
+/** Returns the groups of lines inside a box that is drawn with asterisks or number signs, or else `lines` itself. */
+function removeBox(lines: string[]): string[][] {
+    const isBox = lines.length >= 3 && RULE.test(lines[0]) && lines.every((line) => BOXED_LINE.test(line));
+    return isBox ? splitAtBlankLines(lines.slice(1).map((line) => line.trim().slice(1, -1).trimEnd())) : [lines];
 }
 
 /** Reads consecutive lines that are not blank. */

@@ -2,6 +2,8 @@ import type { Block, Inline, List, Note, Table } from "@firecrawl/anydoc-wasm";
 import { type FlowBlock, type FlowParagraph, joinBlockTexts, normalizeWhitespace } from "../../flow/flow-block";
 import { NoteCollector } from "../notes";
 import { formatNumber } from "../number-formats";
+import { createTableBlocks } from "../table-blocks";
+import { getHeadingKey } from "./prepare-doc";
 
 const NUMBER_FORMAT_BY_MARKER: Record<string, string> = { lowerAlpha: "lowerLetter", upperAlpha: "upperLetter" };
 
@@ -10,7 +12,10 @@ export class AnydocConverter {
     readonly notes = new NoteCollector();
     private readonly unreferencedNotes: Map<string | undefined, Note>;
 
-    constructor(notes: Note[]) {
+    constructor(
+        notes: Note[],
+        private readonly headingLevels = new Map<string, number>(),
+    ) {
         this.unreferencedNotes = new Map(notes.map((note) => [note.id, note]));
     }
 
@@ -54,14 +59,16 @@ export class AnydocConverter {
         });
     }
 
-    /** A table of one cell is only a frame, and gives its content. */
     private convertTable({ grid }: Table): FlowBlock[] {
-        const cells = grid.map((row) => row.map((slot) => this.convertBlocks(slot.cell?.blocks)));
-        if (cells.flat().length <= 1) {
-            return cells.flat(2);
+        const rows = grid.map((row) => row.map((slot) => this.convertBlocks(slot.cell?.blocks)));
+        return createTableBlocks(rows).map((block) => this.restoreHeading(block));
+    }
+
+    private restoreHeading(block: FlowBlock): FlowBlock {
+        if (block.kind === "table") {
+            return block;
         }
-        const footnotes = cells.flat(2).flatMap((block) => block.footnotes ?? []);
-        return [{ kind: "table", rows: cells.map((row) => row.map(joinBlockTexts)), footnotes }];
+        return { ...block, outlineLevel: block.outlineLevel ?? this.headingLevels.get(getHeadingKey(block.text)) };
     }
 
     private convertInlines(inlines: Inline[] = []): string {

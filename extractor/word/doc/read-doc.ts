@@ -1,48 +1,38 @@
-import { type ConvertErrorCode, type Document, formatFromBytes, toDocument } from "@firecrawl/anydoc-wasm";
-import { ExtractionError } from "../../errors";
+import { type ConvertErrorCode, type Document, toDocument } from "@firecrawl/anydoc-wasm";
+import { ExtractionError, toExtractionError } from "../../errors";
 import { createDocument } from "../../flow/create-document";
 import type { ParsedDocument } from "../../sections";
 import { AnydocConverter } from "./anydoc-converter";
-
-/** The name, in UTF-16, of the OLE stream that holds a password-protected DOCX. */
-const ENCRYPTED_PACKAGE_NAME = [..."EncryptedPackage"].join("\0");
-/** The class names that Word 6 and Word 95 write. */
-const WORD_95_CLASS_NAME = /Word\.Document\.[67]|MSWordDoc\0/;
-const OLE_SECTOR_SIZE = 512;
+import { OLE_SECTOR_SIZE, prepareDoc } from "./prepare-doc";
+import { prepareRtf } from "./prepare-rtf";
 
 /** Reads a Word 97-2003 or RTF file. anydoc's WebAssembly module must be initialized. */
-export function readDoc(bytes: Uint8Array): ParsedDocument {
-    const document = parseFile(bytes);
-    const converter = new AnydocConverter(document.notes);
-    const blocks = converter.convertBlocks(document.blocks);
-    return createDocument({ sourceType: "doc", blocks, endnotes: converter.notes.endnotes });
+export function readDoc(bytes: Uint8Array, format: "doc" | "rtf"): ParsedDocument {
+    try {
+        const prepared = format === "doc" ? prepareDoc(bytes) : prepareRtf(bytes);
+        const document = parseFile(prepared.bytes, format);
+        const converter = new AnydocConverter(document.notes, prepared.headingLevels);
+        return createDocument({
+            sourceType: "doc",
+            blocks: converter.convertBlocks(document.blocks),
+            endnotes: converter.notes.endnotes,
+            declaredPageCount: prepared.declaredPageCount,
+        });
+    } catch (cause) {
+        const error = toExtractionError(cause, "malformed_file");
+        const isTruncated = format === "doc" && bytes.length % OLE_SECTOR_SIZE !== 0;
+        if (isTruncated && (error.reason === "malformed_file" || error.reason === "unknown_format")) {
+            throw new ExtractionError("truncated_file", error.message);
+        }
+        throw error;
+    }
 }
 
-function parseFile(bytes: Uint8Array): Document {
-    const format = formatFromBytes(bytes);
-    if (format !== undefined && format !== "doc" && format !== "rtf") {
-        throw new ExtractionError("unknown_format", `The OLE file has format=${format}`);
-    }
+function parseFile(bytes: Uint8Array, format: "doc" | "rtf"): Document {
     try {
         return toDocument(bytes, format);
     } catch (error) {
-        throw convertError(error as Error & { code?: ConvertErrorCode }, bytes, format === "rtf");
+        const { code } = error as { code?: ConvertErrorCode };
+        throw toExtractionError(error, code === "resourceLimit" ? "unpacked_size" : "malformed_file");
     }
-}
-
-function convertError(error: Error & { code?: ConvertErrorCode }, bytes: Uint8Array, isRtf: boolean): ExtractionError {
-    const content = new TextDecoder("latin1").decode(bytes);
-    if (error.code === "encrypted" || content.includes(ENCRYPTED_PACKAGE_NAME)) {
-        return new ExtractionError("encrypted_word_file", error.message);
-    }
-    if (error.code === "resourceLimit") {
-        return new ExtractionError("unpacked_size", error.message);
-    }
-    if (!isRtf && bytes.length % OLE_SECTOR_SIZE !== 0) {
-        return new ExtractionError("truncated_file", error.message);
-    }
-    if (error.message.includes("FIB magic") && WORD_95_CLASS_NAME.test(content)) {
-        return new ExtractionError("word_95", error.message);
-    }
-    return new ExtractionError("malformed_file", error.message);
 }

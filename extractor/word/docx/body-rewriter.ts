@@ -1,7 +1,7 @@
 import { linearizeMath } from "./math";
 import type { ListItemLabel, Numbering } from "./numbering";
 import { type Formatting, mergeFormatting, readFormatting, type StyleSheet } from "./styles";
-import { escapeXml, findAncestor, findChild, getFlag, getValue, parseInteger, type XmlElement } from "./xml";
+import { escapeXml, findAncestor, findChild, getValue, parseInteger, type XmlElement } from "./xml";
 
 /** What mammoth's document model lacks about a paragraph. It travels as JSON in a bookmark's name. */
 export interface ParagraphAnnotation extends Pick<Formatting, "outlineLevel" | "indent" | "hasPageBreakBefore"> {
@@ -121,11 +121,10 @@ export class BodyRewriter {
             this.hasDeletedParagraphMark = true;
             return `<w:p><w:pPr><w:rPr><w:del/></w:rPr></w:pPr>${content}</w:p>`;
         }
-        const isMarkHidden = getFlag(markProperties, "w:vanish") ?? formatting.isHidden;
         const annotation = this.annotateParagraph(paragraph, formatting, styleId);
         const content = this.rewriteChildren(paragraph, formatting);
         const hasBreak = annotation.hasPageBreakBefore || annotation.endedSectionIndex !== undefined;
-        if (content === "" && (isMarkHidden || !hasBreak) && !this.hasDeletedParagraphMark) {
+        if (content === "" && !hasBreak && !this.hasDeletedParagraphMark) {
             return "";
         }
         this.hasDeletedParagraphMark = false;
@@ -138,8 +137,9 @@ export class BodyRewriter {
         if (sectionProperties) {
             this.rewrite(sectionProperties, {});
         }
-        const label =
-            numberingId === undefined ? undefined : this.numbering.addItem(numberingId, numberingLevel, styleId);
+        // Word does not number a paragraph that holds only a section break.
+        const isNumbered = numberingId !== undefined && !(sectionProperties && !hasText(paragraph));
+        const label = isNumbered ? this.numbering.addItem(numberingId, numberingLevel, styleId) : undefined;
         return {
             label,
             outlineLevel,
@@ -187,6 +187,10 @@ export class BodyRewriter {
         this.hasDeletedParagraphMark = false;
         return `<w:tc>${content}${closingParagraph}</w:tc>${"<w:tc/>".repeat(columnCount - 1)}`;
     }
+}
+
+function hasText(element: XmlElement): boolean {
+    return element.name === "w:t" || element.children.some(hasText);
 }
 
 function readColumnCount(value: string | undefined, minCount: number): number {

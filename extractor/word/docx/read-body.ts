@@ -1,11 +1,9 @@
-import { type FlowBlock, type FlowTable, getBlockText, joinBlockTexts, type PageBreak } from "../../flow/flow-block";
+import { type FlowBlock, getBlockText, type PageBreak } from "../../flow/flow-block";
 import { assertWithinLimit } from "../../limits";
 import type { NoteCollector } from "../notes";
+import { type CellBlocks, createTableBlocks } from "../table-blocks";
 import type { MammothElement } from "./mammoth-reader";
 import { readParagraph, type ResolveNote } from "./read-paragraph";
-
-/** A table as rows of cells of blocks, before its cells are reduced to text. */
-type CellBlocks = FlowBlock[][][];
 
 /** Builds the blocks of a DOCX body from mammoth's paragraphs and one-row tables, in document order. */
 export class BodyReader {
@@ -94,33 +92,4 @@ export async function readNoteTexts(elements: AsyncIterable<MammothElement>): Pr
 
 function getChildren(element: MammothElement): MammothElement[] {
     return "children" in element ? element.children : [];
-}
-
-/** A table of one cell is only a frame, and gives its content. */
-function createTableBlocks(rows: CellBlocks): FlowBlock[] {
-    if (rows.flat().length <= 1) {
-        return rows.flat(2);
-    }
-    const [firstBlock] = rows[0].flat();
-    const leadingBreaks = firstBlock?.leadingBreaks ?? [];
-    const table: FlowTable = {
-        kind: "table",
-        rows: rows.map((row) => row.map(joinBlockTexts)),
-        footnotes: rows.flat(2).flatMap((block) => block.footnotes ?? []),
-        leadingBreaks,
-        trailingBreaks: rows.flatMap(getRowBreaks).slice(leadingBreaks.filter(isRendered).length),
-    };
-    return [table];
-}
-
-/** Each cell of a row records the same page breaks, so the cell with the most stands for the row. */
-function getRowBreaks(row: FlowBlock[][]): PageBreak[] {
-    return row
-        .map((cell) => cell.flatMap((block) => [block.leadingBreaks ?? [], block.trailingBreaks ?? []].flat()))
-        .map((breaks) => breaks.filter(isRendered))
-        .reduce((most, breaks) => (breaks.length > most.length ? breaks : most), []);
-}
-
-function isRendered(pageBreak: PageBreak): boolean {
-    return pageBreak === "rendered";
 }

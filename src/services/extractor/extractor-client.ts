@@ -30,8 +30,8 @@ export class ExtractorClient implements Extractor {
         const extract = async (connection: PageConnection): Promise<ExtractedDocument> => {
             await this.sendFile(connection, [source], (fraction) => onProgress?.({ stage: "loading", fraction }));
             onProgress?.({ stage: "reading", fraction: 0 });
-            const { pageNumbersToRecognize } = await connection.call("readDocument", { password }, (fraction) =>
-                onProgress?.({ stage: "reading", fraction }),
+            const { pageNumbersToRecognize } = await connection.call("readDocument", { password }, (progress) =>
+                onProgress?.({ stage: "reading", ...progress }),
             );
             await recognizePages(connection, pageNumbersToRecognize, options);
             return connection.call("finishDocument", {});
@@ -40,8 +40,8 @@ export class ExtractorClient implements Extractor {
             assertWithinLimit("file_size", source.sizeBytes);
             return await this.queue.run(extract, { signal, isInterruptible: true });
         } catch (cause) {
-            const { reason, message } = toExtractionError(cause, "internal_error");
-            throw new ExtractionError(reason, `${fileName}: ${message}`);
+            const { reason, message, document } = toExtractionError(cause, "internal_error");
+            throw new ExtractionError(reason, `${fileName}: ${message}`, document);
         }
     }
 

@@ -21,6 +21,8 @@ export interface ExtractionProgress {
     stage: "loading" | "reading" | "recognizing";
     /** The completed part of the stage, from 0 to 1. */
     fraction: number;
+    /** Set while a PDF is in the `reading` stage. */
+    pageCount?: number;
 }
 
 /** A PDF page that is only an image or has a garbled text layer: number `index`, from 0, of `count` such pages. */

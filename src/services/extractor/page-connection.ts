@@ -1,5 +1,12 @@
-import { ExtractionError } from "../../../extractor/errors";
-import type { PageMessage, PageMethod, PageParams, PageRequest, PageResult } from "../../../extractor/protocol";
+import { deserializeError, ExtractionError } from "../../../extractor/errors";
+import type {
+    PageMessage,
+    PageMethod,
+    PageParams,
+    PageRequest,
+    PageResult,
+    ReadingProgress,
+} from "../../../extractor/protocol";
 
 /** What a transport reports about the page that it opened. */
 export interface PageListener {
@@ -19,7 +26,7 @@ export type OpenPage = (listener: PageListener) => PageHandle;
 interface PendingResponse {
     resolve(result: unknown): void;
     reject(error: ExtractionError): void;
-    onProgress?(fraction: number): void;
+    onProgress?(progress: ReadingProgress): void;
     jsonParts: string[];
 }
 
@@ -50,7 +57,7 @@ export class PageConnection {
     async call<Method extends PageMethod>(
         method: Method,
         params: PageParams<Method>,
-        onProgress?: (fraction: number) => void,
+        onProgress?: (progress: ReadingProgress) => void,
     ): Promise<PageResult<Method>> {
         await this.ready;
         if (this.closeCause) {
@@ -71,7 +78,7 @@ export class PageConnection {
         this.page.close();
     }
 
-    private async waitForResponse(onProgress?: (fraction: number) => void): Promise<unknown> {
+    private async waitForResponse(onProgress?: (progress: ReadingProgress) => void): Promise<unknown> {
         // Counting ticks, unlike one long timer, leaves out the time for which the system suspends the app.
         this.inactiveSeconds = 0;
         const timer = setInterval(() => this.countInactiveSecond(), 1000);
@@ -102,9 +109,9 @@ export class PageConnection {
             case "ready":
                 return response.resolve(null);
             case "progress":
-                return response.onProgress?.(message.fraction);
+                return response.onProgress?.(message.progress);
             case "error":
-                return response.reject(new ExtractionError(message.error.reason, message.error.message));
+                return response.reject(deserializeError(message.error));
             case "result":
                 response.jsonParts.push(message.jsonPart);
                 if (message.isLastPart) {
