@@ -32,5 +32,7 @@ export function buildControlServer(context: AppContext, mailServer: MailServer, 
         return reply.code(204).send();
     });
 
+    app.get("/gemini", () => ({ isFake: context.config.gemini.baseUrl === fakeGemini.url }));
+
     return app;
 }

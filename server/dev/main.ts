@@ -53,5 +53,4 @@ await runEntryPoint(async () => {
     console.log(`API:         http://localhost:${config.http.port}`);
     console.log(`Gemini:      ${geminiStatus}`);
     console.log(`Test logins: ${TEST_LOGINS.map(({ email }) => email).join(", ")} (sign-in codes appear here)`);
-    await workers.stopped;
 });

@@ -6,5 +6,4 @@ await runEntryPoint(async () => {
     const workers = await startWorkers(context);
     stopOnShutdown(context, workers.stop);
     context.logger.info("Worker started");
-    await workers.stopped;
 });

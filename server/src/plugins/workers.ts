@@ -1,5 +1,13 @@
 import { EventEmitter } from "node:events";
-import { Logger, parseCronItems, run, type RunnerOptions, type TaskList, type WorkerEvents } from "graphile-worker";
+import {
+    Logger,
+    parseCronItems,
+    run,
+    type Runner,
+    type RunnerOptions,
+    type TaskList,
+    type WorkerEvents,
+} from "graphile-worker";
 import pg from "pg";
 import type { AppContext } from "../context.js";
 import { EVERY_HOUR, type ScheduledTask } from "../module.js";
@@ -7,6 +15,7 @@ import { modules } from "../modules/index.js";
 import { CONNECTION_TIMEOUT_MS } from "./database.js";
 import { deleteStaleQueueRows, startHeartbeat, type WorkerState } from "./heartbeat.js";
 import type { JobHandler, PoolName } from "./queue.js";
+import { superviseRunner } from "./supervisor.js";
 
 const POOL_NAMES: PoolName[] = ["results", "chat", "maintenance"];
 /** Each worker pool holds one connection for LISTEN; the rest acquire and complete jobs. */
@@ -15,8 +24,6 @@ const QUEUE_CONNECTION_COUNT = POOL_NAMES.length + 2;
 const JOB_ABORT_DELAY_MS = 5000;
 
 export interface Workers {
-    /** Resolves after `stop`, and rejects if a worker pool exits by itself. */
-    stopped: Promise<void>;
     stop: () => Promise<void>;
 }
 
@@ -79,6 +86,7 @@ function createConnectionPool({ config, logger }: AppContext): pg.Pool {
 function trackWorkerState(state: WorkerState): WorkerEvents {
     const events: WorkerEvents = new EventEmitter();
     events.on("pool:create", ({ workerPool }) => state.poolIds.add(workerPool.id));
+    events.on("pool:release", ({ workerPool }) => state.poolIds.delete(workerPool.id));
     events.on("job:start", ({ job }) => state.runningJobIds.add(job.id));
     events.on("job:complete", ({ job }) => state.runningJobIds.delete(job.id));
     return events;
@@ -89,32 +97,24 @@ export async function startWorkers(context: AppContext): Promise<Workers> {
     const state: WorkerState = { poolIds: new Set(), runningJobIds: new Set() };
     const handlers = createJobHandlers(context);
     const pgPool = createConnectionPool(context);
-    const runners = await Promise.all(
-        POOL_NAMES.map((poolName) =>
-            run({
-                pgPool,
-                taskList: createTaskList(handlers.filter(({ pool }) => pool === poolName)),
-                parsedCronItems: poolName === "maintenance" ? createCronItems() : [],
-                concurrency: context.config.worker.concurrency[poolName],
-                events: trackWorkerState(state),
-                logger: createQueueLogger(context),
-                gracefulShutdownAbortTimeout: JOB_ABORT_DELAY_MS,
-                noHandleSignals: true,
-            }),
-        ),
-    );
+    const startRunner = (poolName: PoolName): Promise<Runner> =>
+        run({
+            pgPool,
+            taskList: createTaskList(handlers.filter(({ pool }) => pool === poolName)),
+            parsedCronItems: poolName === "maintenance" ? createCronItems() : [],
+            concurrency: context.config.worker.concurrency[poolName],
+            events: trackWorkerState(state),
+            logger: createQueueLogger(context),
+            gracefulShutdownAbortTimeout: JOB_ABORT_DELAY_MS,
+            noHandleSignals: true,
+            // Without batching, a failed write of a job's outcome is an unhandled rejection. With it, the pool stops.
+            preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+        });
+    const pools = await Promise.all(POOL_NAMES.map((name) => superviseRunner(context.logger, () => startRunner(name))));
     const stopHeartbeat = startHeartbeat(context, state);
-    let isStopping = false;
     return {
-        stopped: Promise.race(runners.map((runner) => runner.promise)).then(() => {
-            if (!isStopping) {
-                throw new Error("A worker pool exited unexpectedly.");
-            }
-        }),
         stop: async () => {
-            isStopping = true;
-            // A runner that has already exited rejects the call.
-            await Promise.allSettled(runners.map((runner) => runner.stop()));
+            await Promise.all(pools.map((pool) => pool.stop()));
             await stopHeartbeat();
             await pgPool.end();
         },
