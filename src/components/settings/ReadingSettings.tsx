@@ -7,6 +7,7 @@ import { CardGroup } from "@/components/ui/CardGroup";
 import { usePreferences } from "@/context/preferences-context";
 import { useAccount } from "@/hooks/use-account";
 import { useDialogs } from "@/hooks/use-dialogs";
+import { useTextSizeSheet } from "@/hooks/use-text-size-sheet";
 
 const APPEARANCES = [
     { appearance: "system", icon: "phone-portrait-outline" },
@@ -20,6 +21,7 @@ export function ReadingSettings(): ReactNode {
     const account = useAccount();
     const { preferences, updatePreferences } = usePreferences();
     const { showMenu } = useDialogs();
+    const openTextSizeSheet = useTextSizeSheet();
 
     function chooseAppearance(): void {
         showMenu({
@@ -41,6 +43,12 @@ export function ReadingSettings(): ReactNode {
                 label={t("settings.appearance")}
                 value={t(`settings.appearances.${preferences.appearance}`)}
                 onPress={chooseAppearance}
+            />
+            <ListRow
+                icon="text-outline"
+                label={t("viewer.textSize")}
+                value={t(`viewer.textSizes.${preferences.textSize}`)}
+                onPress={openTextSizeSheet}
             />
         </CardGroup>
     );
