@@ -24,8 +24,8 @@ export function getDominant<Item extends { text: string }, Key>(
     items: readonly Item[],
     getKey: (item: Item) => Key,
 ): Key {
-    let dominantKey = getKey(items[0]);
-    if (items.length === 1) {
+    let dominantKey = getKey(getLast(items));
+    if (items.every((item) => getKey(item) === dominantKey)) {
         return dominantKey;
     }
     const characterCounts = new Map<Key, number>();
@@ -61,7 +61,7 @@ export function splitIntoRuns<Item>(
 
 /** Returns the last element of items, which must not be empty. */
 export function getLast<Item>(items: readonly Item[]): Item {
-    return items[items.length - 1];
+    return items[items.length - 1] as Item;
 }
 
 /** Groups items by key, in order of first occurrence. */

@@ -1,25 +1,30 @@
-import { getOverlapX } from "../layout/geometry";
-import { countMatches, getDominant, getLast, splitIntoRuns } from "../layout/collections";
+import { getCenterX, getOverlapX } from "../layout/geometry";
+import { getDominant, getLast, splitIntoRuns } from "../layout/collections";
 import type { TextSpan } from "../layout/layout-page";
-import { isBullet } from "../layout/text/list-markers";
+import { isMarkerOnly } from "../layout/text/list-markers";
+import { hasMathSymbol } from "../layout/text/text-patterns";
 
 /** A gap of this width between consecutive spans may separate two cells. */
 const MIN_CELL_GAP_EM = 0.7;
-/** A page may hold a table when this many cell gaps cover one x coordinate. */
-const MIN_ALIGNED_GAP_COUNT = 3;
+const MAX_ALIGNMENT_ERROR = 1;
+const MIN_ALIGNED_CELL_COUNT = 3;
 const MAX_SAME_LINE_OFFSET_EM = 0.5;
 const WORD = /\p{L}{4}|\p{Ideographic}{2}/u;
+const WRAPPED_CELL_RISE_EM = { min: 0.9, max: 25 };
 
-/** Returns whether the content order of spans repeatedly jumps across the same vertical gap, as it does between cells. */
+/** Returns whether the content order of spans repeatedly jumps across a gap to cells that line up in a column. */
 export function mayContainTable(spans: readonly TextSpan[]): boolean {
-    const gaps = spans.flatMap((span, index) => {
-        const previous = spans[index - 1];
-        return previous && isCellJump(previous, span)
-            ? [{ left: Math.min(previous.right, span.right), right: Math.max(previous.left, span.left) }]
-            : [];
-    });
-    return gaps.some(
-        ({ right }) => countMatches(gaps, (gap) => gap.left < right && right <= gap.right) >= MIN_ALIGNED_GAP_COUNT,
+    const cells = spans.filter((span, index) => index > 0 && isCellJump(spans[index - 1], span));
+    const isInSameColumn = (first: TextSpan, second: TextSpan): boolean =>
+        Math.min(
+            Math.abs(first.left - second.left),
+            Math.abs(first.right - second.right),
+            Math.abs(getCenterX(first) - getCenterX(second)),
+        ) <= MAX_ALIGNMENT_ERROR;
+    const alignedCells = cells.filter((cell) => cells.some((other) => other !== cell && isInSameColumn(cell, other)));
+    return (
+        alignedCells.length >= MIN_ALIGNED_CELL_COUNT ||
+        spans.some((span, index) => index > 0 && followsWrappedCell(spans[index - 1], span))
     );
 }
 
@@ -38,6 +43,21 @@ export function findLineSettingSpans(spans: readonly TextSpan[]): TextSpan[] {
 function isCellJump(previous: TextSpan, span: TextSpan): boolean {
     const isBesidePrevious = span.baseline - previous.baseline <= span.fontSize * MAX_SAME_LINE_OFFSET_EM;
     return (
-        isBesidePrevious && -getOverlapX(previous, span) >= span.fontSize * MIN_CELL_GAP_EM && !isBullet(previous.text)
+        isBesidePrevious &&
+        -getOverlapX(previous, span) >= span.fontSize * MIN_CELL_GAP_EM &&
+        !isMarkerOnly(previous.text) &&
+        !hasMathSymbol(previous.text + span.text)
+    );
+}
+
+/** Returns whether span is a word a few lines above and to the right of previous; the next column starts further up. */
+function followsWrappedCell(previous: TextSpan, span: TextSpan): boolean {
+    const riseEm = (previous.baseline - span.baseline) / span.fontSize;
+    const isWordPair = WORD.test(span.text) && previous.fontSize === span.fontSize;
+    return (
+        riseEm >= WRAPPED_CELL_RISE_EM.min &&
+        riseEm <= WRAPPED_CELL_RISE_EM.max &&
+        isWordPair &&
+        isCellJump(previous, span)
     );
 }

@@ -1,4 +1,5 @@
 import { type Block, getFontSize, getPlainText, type TextBlock } from "../blocks";
+import { getLast } from "../collections";
 import { hasFontTrait, isBold, isSameFontSize } from "../page/font-style";
 import { type Line, splitAtWideGaps } from "../page/lines";
 import { getDecimalDepth, isBullet, parseHeadingMarker } from "../text/list-markers";
@@ -18,97 +19,122 @@ export interface HeadingContext {
     body: BodyStyle;
 }
 
-const MAX_LINE_COUNT = 3;
-const MAX_CHARACTER_COUNT = 180;
-const MAX_PLAIN_CHARACTER_COUNT = 80;
+/** Font sizes as multiples of the body's. */
+const SIZE_RATIO = { min: 0.88, large: 1.14, title: 1.45 };
+/** The longest heading, by how much its type stands out. */
+const MAX_LENGTH = { title: 200, bold: 180, large: 110, plain: 80 };
+const MAX_LINE_COUNT = { title: 4, other: 3 };
 const MIN_LETTER_SHARE = 0.5;
-const LARGE_FONT_SIZE_RATIO = 1.14;
-const TITLE_FONT_SIZE_RATIO = 1.45;
-const MIN_FONT_SIZE_RATIO = 0.88;
-const SENTENCE_PUNCTUATION_END = /[.,;。，；]["”’)]?$/;
 const MAX_WORD_COUNT_WITH_PERIOD = 4;
+const MAX_UNSTYLED_WORD_COUNT = 8;
 const MIN_SPACE_ABOVE_EM = 0.5;
-const MAX_TITLE_GAP_EM = 2;
+const MAX_WORD_GAP_EM = 2;
+const MIN_PROSE_LENGTH = 80;
+const CLAUSE_END = /[,;。，；]["”’)]?$/;
+const ADDRESS_OR_REMARK = /https?:|www\.|@|^[(*“"]/;
+/** The number or label of a heading, which a tab may set apart from its title. */
+const HEADING_LABEL = /^\S{1,5}$|^\S+ \S{1,5}$/;
 
-/** Returns whether block is a heading: a short title whose type stands out from the body. */
-export function isHeading(block: TextBlock, { previous, next, body }: HeadingContext): boolean {
+/** Returns whether block is a heading: a short title whose type or position stands out from the body. */
+export function isHeading(block: TextBlock, context: HeadingContext): boolean {
     const text = getPlainText(block.lines);
-    const fontSize = getFontSize(block.lines);
-    const sizeRatio = fontSize / body.fontSize;
-    if (
-        block.lines.length > MAX_LINE_COUNT + (sizeRatio >= TITLE_FONT_SIZE_RATIO ? 1 : 0) ||
-        text.length > MAX_CHARACTER_COUNT ||
-        sizeRatio < MIN_FONT_SIZE_RATIO
-    ) {
+    const sizeRatio = getFontSize(block.lines) / context.body.fontSize;
+    if (block.lines.length > MAX_LINE_COUNT.title || text.length > MAX_LENGTH.title || sizeRatio < SIZE_RATIO.min) {
         return false;
     }
     const marker = parseHeadingMarker(text);
     const title = marker?.text ?? text;
-    if (!isTitleText(title) || (marker && isBullet(marker.label)) || isSpread(block.lines[0])) {
+    if (!isTitleText(title) || isBullet(marker?.label ?? "") || isSpread(block.lines[0])) {
         return false;
     }
-    if (sizeRatio >= TITLE_FONT_SIZE_RATIO) {
-        return !isSentence(title);
-    }
-    if (startsLowercase(title) || isSentence(title) || continuesCaption(block, previous)) {
-        return false;
-    }
-    if (sizeRatio >= LARGE_FONT_SIZE_RATIO || (isBold(block.lines) && !body.font.isBold)) {
+    if (sizeRatio >= SIZE_RATIO.title) {
         return true;
     }
-    const standsApart =
-        !previous || previous.bottom > block.top || block.top - previous.bottom >= fontSize * MIN_SPACE_ABOVE_EM;
-    const introducesText = next?.kind === "text" && getPlainText(next.lines).length > MAX_PLAIN_CHARACTER_COUNT;
-    if (!standsApart || !introducesText || text.length > MAX_PLAIN_CHARACTER_COUNT || endsSentence(title)) {
+    if (block.lines.length > MAX_LINE_COUNT.other || startsLowercase(title) || isPartOfNeighbor(block, context)) {
         return false;
     }
+    if (isBold(block.lines) && !context.body.font.isBold) {
+        return text.length <= MAX_LENGTH.bold;
+    }
+    if (sizeRatio >= SIZE_RATIO.large) {
+        return text.length <= MAX_LENGTH.large;
+    }
+    return text.length <= MAX_LENGTH.plain && !endsSentence(title) && isPlainHeading(block, context);
+}
+
+/** Returns whether block, in the body's size and weight, is set apart above prose and has some other sign of a heading. */
+function isPlainHeading(block: TextBlock, { previous, next, body }: HeadingContext): boolean {
+    const fontSize = getFontSize(block.lines);
+    const spaceAbove = previous && previous.bottom <= block.top ? block.top - previous.bottom : Infinity;
+    if (
+        spaceAbove < fontSize * MIN_SPACE_ABOVE_EM ||
+        next?.kind !== "text" ||
+        getPlainText(next.lines).length < MIN_PROSE_LENGTH
+    ) {
+        return false;
+    }
+    const text = getPlainText(block.lines);
+    const label = parseHeadingMarker(text)?.label;
     const isOtherFont = hasFontTrait(
         block.lines,
-        (font) => font !== body.font && !font.isMonospace && font !== next.lines[0].font,
+        (font) => font !== body.font && font !== next.lines[0].font && !font.isMonospace,
     );
-    const isNumberedSection = marker !== undefined && getDecimalDepth(marker.label) > 1;
+    if (isUppercase(text) || isOtherFont || (fontSize > body.fontSize && !isSameFontSize(fontSize, body.fontSize))) {
+        return true;
+    }
+    if (label !== undefined) {
+        const nextLabel = parseHeadingMarker(next.lines[0].text)?.label;
+        // The next item of the same list shows that a short numbered line is an item too.
+        return (
+            getDecimalDepth(label) > 0 &&
+            (nextLabel === undefined || getDecimalDepth(nextLabel) > getDecimalDepth(label))
+        );
+    }
+    const spaceBelow = next.top - block.bottom;
+    const followsSentence = previous?.kind === "text" && endsSentence(getLast(previous.lines).text);
     return (
-        isUppercase(title) ||
-        isOtherFont ||
-        isNumberedSection ||
-        (!isSameFontSize(fontSize, body.fontSize) && sizeRatio > 1)
+        followsSentence &&
+        spaceAbove < Infinity &&
+        spaceAbove >= spaceBelow + fontSize * MIN_SPACE_ABOVE_EM &&
+        spaceBelow > 0 &&
+        text.split(" ").length <= MAX_UNSTYLED_WORD_COUNT &&
+        !startsLowercase(next.lines[0].text)
     );
 }
 
 function isTitleText(title: string): boolean {
     const letterCount = countLetters(title);
+    const isSentence =
+        CLAUSE_END.test(title) || (/\.["”’)]?$/.test(title) && title.split(" ").length > MAX_WORD_COUNT_WITH_PERIOD);
     return (
         letterCount >= 2 &&
         letterCount >= title.length * MIN_LETTER_SHARE &&
+        !isSentence &&
         !hasMathSymbol(title) &&
-        !/https?:|www\.|@/.test(title) &&
-        !/^[(*]/.test(title)
+        !ADDRESS_OR_REMARK.test(title)
     );
 }
 
-function isSentence(title: string): boolean {
-    return (
-        SENTENCE_PUNCTUATION_END.test(title) &&
-        (title.split(" ").length > MAX_WORD_COUNT_WITH_PERIOD || !/\.$/.test(title))
+/** Returns whether the words of line stand far apart, as in a table row or a running header. */
+function isSpread(line: Line): boolean {
+    const fragments = splitAtWideGaps(line);
+    const parts = fragments.length === 2 && HEADING_LABEL.test(fragments[0].text) ? [] : fragments;
+    return parts.some(
+        (part, index) => index > 0 && part.left - parts[index - 1].right > line.fontSize * MAX_WORD_GAP_EM,
     );
 }
 
-/** Returns whether block is the title of a figure whose label stands alone before it. */
-function continuesCaption(block: TextBlock, previous: Block | undefined): boolean {
-    return (
+/** Returns whether block is the title after a lone figure label, or the start of a sentence that the next block ends. */
+function isPartOfNeighbor(block: TextBlock, { previous, next }: HeadingContext): boolean {
+    const { fontSize } = block.lines[0];
+    const followsLabel =
         previous?.kind === "text" &&
         startsCaption(previous.lines[0].text) &&
-        getPlainText(previous.lines).split(" ").length <= 2 &&
-        block.top - previous.bottom < block.lines[0].fontSize
-    );
-}
-
-/** Returns whether the words of line after any number stand far apart, as in a table row or a running header. */
-function isSpread(line: Line): boolean {
-    const fragments = splitAtWideGaps(line).filter(
-        (fragment, index) => index > 0 || (/\p{Ll}{2}|\p{Lu}{4}/u.test(fragment.text) && !/\d\W?$/.test(fragment.text)),
-    );
-    return fragments.some(
-        (fragment, index) => index > 0 && fragment.left - fragments[index - 1].right > line.fontSize * MAX_TITLE_GAP_EM,
-    );
+        HEADING_LABEL.test(getPlainText(previous.lines)) &&
+        block.top - previous.bottom < fontSize;
+    const isUnfinished =
+        next?.kind === "text" &&
+        getPlainText(block.lines).length > MAX_LENGTH.plain &&
+        startsLowercase(next.lines[0].text);
+    return followsLabel || isUnfinished;
 }

@@ -18,6 +18,7 @@ const MAX_TIGHT_PITCH_EM = 1.35;
 const MIN_RECORD_SHARE = 0.6;
 const MIN_BODY_LINE_COUNT = 4;
 const MIN_SOURCE_BREAK_COUNT = 2;
+const MAX_CELL_PITCH_EM = 2.6;
 
 /** Groups tableLines that no ruling separates into rows, keeping the lines of a wrapped cell together. */
 export function groupIntoRows(tableLines: readonly TableLine[]): TableLine[][] {
@@ -30,7 +31,7 @@ export function groupIntoRows(tableLines: readonly TableLine[]): TableLine[][] {
     const isWrittenByCell = breakCount >= MIN_SOURCE_BREAK_COUNT && breakCount < tableLines.length - 1;
     return splitIntoRuns(tableLines, (tableLine, row, index) => {
         const pitch = getPitchEm(getLast(row), tableLine);
-        if (isWrittenByCell && !stacksNumbers(tableLine, row)) {
+        if (isWrittenByCell && pitch <= MAX_CELL_PITCH_EM && !stacksNumbers(tableLine, row)) {
             return isSourceBreak[index] && (countMatches(tableLine.cells, hasText) > 1 || !continuesCells(tableLine));
         }
         if (pitch < MAX_OVERLAPPING_PITCH_EM) {
@@ -100,7 +101,9 @@ function getPitchEm(upper: TableLine, lower: TableLine): number {
 
 /** Returns for each line whether the source finishes all lines above it first, as it does between rows written cell by cell. */
 function findSourceBreaks(tableLines: readonly TableLine[]): boolean[] {
-    const indexes = tableLines.map(({ line }) => line.spans.map((span) => span.sourceIndex));
+    // Note references are often added after all other text.
+    const isPlacedInOrder = (span: TextSpan): boolean => span.text.length > 1;
+    const indexes = tableLines.map(({ line }) => line.spans.filter(isPlacedInOrder).map((span) => span.sourceIndex));
     const minIndexesFrom = indexes.map((lineIndexes) => Math.min(...lineIndexes));
     for (let index = indexes.length - 2; index >= 0; index--) {
         minIndexesFrom[index] = Math.min(minIndexesFrom[index], minIndexesFrom[index + 1]);

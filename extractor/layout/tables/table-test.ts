@@ -4,14 +4,16 @@ import { endsWithLeader, hasMathSymbol, isNumericValue, isPageNumber } from "../
 import { isMarkerOnly } from "../text/list-markers";
 import { getFilledShare } from "./table-cells";
 
-const MIN_FILLED_SHARE = { ruled: 0.4, unruled: 0.55, numeric: 0.7 };
+const MIN_FILLED_SHARE = { ruled: 0.4, unruled: 0.55, numeric: 0.7, symbolic: 0.9 };
 const MIN_LABEL_SHARE = 0.7;
 const MAX_FORMULA_ROW_SHARE = 0.4;
 const MIN_RECORD_COUNT = 2;
 const MIN_UNRULED_PAIR_COUNT = 3;
 const MIN_WORD_SHARE = 0.5;
 const MIN_ASCENDING_SHARE = 0.9;
-const WORD = /\p{L}{2}|\p{Lo}/u;
+const HEADER_WORD = /\p{L}{2}|\p{Lo}/u;
+const WORD_OR_QUANTITY = /\p{L}{3}|\p{Lo}|\d[.,]?\d/u;
+const MIN_WORD_CELL_SHARE = 0.25;
 const EQUATION_NUMBER = /^\(\d{1,2}\.\d{1,2}[a-z]?\)$/;
 
 /** Returns whether aligned text is a table, and not a list, a table of contents, formulas or the labels of a chart. */
@@ -26,12 +28,17 @@ export function isPlausibleTable(table: Table, isRuled: boolean): boolean {
     }
     return isRuled
         ? !isChartLike(table)
-        : hasWordHeaders(rows) && !isList(rows) && !isFormulas(rows) && !isCode(table, rows);
+        : hasWordHeaders(rows) && hasWords(rows) && !isList(rows) && !isFormulas(rows) && !isCode(table, rows);
 }
 
 /** Returns whether table has gaps and no words in its first row or column, like the value labels of a chart. */
 export function isChartLike(table: Table): boolean {
-    return getFilledShare(table) < MIN_FILLED_SHARE.numeric && !hasWordHeaders(getCellTexts(table));
+    const rows = getCellTexts(table);
+    const filledShare = getFilledShare(table);
+    return (
+        (filledShare < MIN_FILLED_SHARE.numeric && !hasWordHeaders(rows)) ||
+        (filledShare < MIN_FILLED_SHARE.symbolic && !hasWords(rows))
+    );
 }
 
 function getCellTexts(table: Table): string[][] {
@@ -86,6 +93,16 @@ function isCode(table: Table, rows: string[][]): boolean {
 
 /** Returns whether at least half of the first row or of the first column is words. */
 function hasWordHeaders(rows: string[][]): boolean {
-    const isWord = (text: string): boolean => WORD.test(text);
+    const isWord = (text: string): boolean => HEADER_WORD.test(text);
     return getShare(rows[0], isWord) >= MIN_WORD_SHARE || getShare(rows, (row) => isWord(row[0])) >= MIN_WORD_SHARE;
+}
+
+/** Returns whether enough cells hold more than the single letters and digits of a diagram or a matrix. */
+function hasWords(rows: string[][]): boolean {
+    return (
+        getShare(
+            rows.flat().filter((text) => text !== ""),
+            (text) => WORD_OR_QUANTITY.test(text),
+        ) >= MIN_WORD_CELL_SHARE
+    );
 }

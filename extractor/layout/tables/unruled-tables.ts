@@ -7,7 +7,7 @@ import { buildAlignedTable, splitIntoCellFragments } from "./aligned-tables";
 import type { Ruling } from "./rulings";
 import { isPlausibleTable } from "./table-test";
 
-const MAX_ROW_GAP_EM = 2.2;
+const MAX_ROW_GAP_EM = 2.5;
 /** A cell can wrap over this many lines that have no other cell. */
 const MAX_SINGLE_CELL_RUN_LENGTH = 8;
 const MAX_WRAPPED_LINE_GAP_EM = 0.6;
@@ -16,6 +16,7 @@ const MIN_OPEN_GAP_SHARE = 0.5;
 /** The word gaps of justified text are narrower than the usual gap between columns. */
 const MIN_MEDIAN_GAP_EM = 1.1;
 const MIN_SHARED_GAP_EM = 0.5;
+const MIN_ROW_PADDING_EM = 0.15;
 
 /** Replaces each run of lines whose gaps align as columns by a table. */
 export function findUnruledTables(lines: Line[], horizontals: readonly Ruling[]): PageItem[] {
@@ -58,13 +59,18 @@ function findRunEnd(rows: Line[][], start: number): number {
     }
     let reference = rows[start];
     let end = start + 1;
+    let rowGapEm = 0;
     for (let index = start + 1; index < rows.length && index - end <= MAX_SINGLE_CELL_RUN_LENGTH; index++) {
         const row = rows[index];
-        const gapEm = (row[0].top - getBounds(rows[index - 1]).bottom) / row[0].fontSize;
+        const gapEm =
+            (row[0].top - getBounds(rows[index - 1]).bottom) / Math.max(row[0].fontSize, rows[index - 1][0].fontSize);
         if (gapEm > MAX_ROW_GAP_EM || startsCaption(row[0].text) || !keepsGapsOpen(row, reference)) {
             break;
         }
-        const isWrappedCell = end === index && gapEm < MAX_WRAPPED_LINE_GAP_EM && row[0].left > reference[0].right;
+        const isTight = gapEm < Math.min(MAX_WRAPPED_LINE_GAP_EM, rowGapEm - MIN_ROW_PADDING_EM);
+        const isInLaterColumn = gapEm < MAX_WRAPPED_LINE_GAP_EM && row[0].left > reference[0].right;
+        const isWrappedCell = end === index && (isTight || isInLaterColumn);
+        rowGapEm = row.length > 1 ? gapEm : rowGapEm;
         end = row.length > 1 || isWrappedCell ? index + 1 : end;
         reference = row.length >= reference.length ? row : reference;
     }

@@ -1,7 +1,12 @@
 import { getWordSeparator } from "./scripts";
 
-/** The words of a document as it spells them away from line ends. */
-export type Vocabulary = ReadonlySet<string>;
+/** What a document shows about its own spelling. */
+export interface Vocabulary {
+    /** The words as they are spelled away from line ends. */
+    words: ReadonlySet<string>;
+    /** Whether the document divides words at line ends; if not, a hyphen there belongs to a compound. */
+    dividesWords: boolean;
+}
 
 const SOFT_HYPHEN = "\u00ad";
 const WORD = /\p{L}+(?:-\p{L}+)*/gu;
@@ -15,18 +20,23 @@ const MIN_COMPOUND_PART_LENGTH = 3;
 const MAX_WORD_LENGTH = 40;
 /** Fonts draw the Thai vowel sara am as two glyphs, with any tone mark between them. */
 const DECOMPOSED_SARA_AM = /\u0e4d([\u0e48-\u0e4b]?)\u0e32/g;
+const MIN_HYPHENATED_LINE_SHARE = 0.04;
 
 /** Collects the words of lineTexts, without the halves of words that a line end divides. */
 export function collectVocabulary(lineTexts: readonly string[]): Vocabulary {
-    const vocabulary = new Set<string>();
-    let startsWithinWord = false;
+    const words = new Set<string>();
+    const dividedWords: string[] = [];
+    let head: string | undefined;
     for (const text of lineTexts) {
-        const endsWithinWord = /[-‐\u00ad]/.test(text.slice(-1));
-        const words = text.match(WORD) ?? [];
-        words.slice(startsWithinWord ? 1 : 0, endsWithinWord ? -1 : undefined).forEach((word) => vocabulary.add(word));
-        startsWithinWord = endsWithinWord;
+        const lineWords: string[] = text.match(WORD) ?? [];
+        if (head !== undefined) {
+            dividedWords.push(head + (lineWords.shift() ?? ""));
+        }
+        head = HYPHENATED_END.test(text.slice(-2)) ? lineWords.pop() : undefined;
+        lineWords.forEach((word) => words.add(word));
     }
-    return vocabulary;
+    const isFrequent = dividedWords.length >= lineTexts.length * MIN_HYPHENATED_LINE_SHARE;
+    return { words, dividesWords: isFrequent || dividedWords.some((word) => words.has(word)) };
 }
 
 /** Joins the lines of a paragraph, removing each line-end hyphen at which a word continues. */
@@ -59,17 +69,17 @@ function terminateLine(text: string, nextText: string, vocabulary: Vocabulary): 
 }
 
 function isCompound(head: string, tail: string, vocabulary: Vocabulary): boolean {
-    const changesCase = /\p{Ll}$/u.test(head) !== /^\p{Ll}/u.test(tail);
     const isWord = (part: string): boolean => part.length >= MIN_COMPOUND_PART_LENGTH && hasWord(vocabulary, part);
-    return (
-        changesCase ||
-        head.length === 1 ||
-        (head.startsWith("-") && isWord(head.slice(1))) ||
-        hasWord(vocabulary, `${head}-${tail}`) ||
-        (isWord(head) && isWord(tail))
-    );
+    const changesCase = /\p{Ll}$/u.test(head) !== /^\p{Ll}/u.test(tail);
+    if (changesCase || head.length === 1 || hasWord(vocabulary, `${head}-${tail}`)) {
+        return true;
+    }
+    if (head.startsWith("-")) {
+        return isWord(head.slice(1));
+    }
+    return vocabulary.dividesWords ? isWord(head) && isWord(tail) : isWord(head) || isWord(tail);
 }
 
-function hasWord(vocabulary: Vocabulary, word: string): boolean {
-    return vocabulary.has(word) || vocabulary.has(word.toLowerCase());
+function hasWord({ words }: Vocabulary, word: string): boolean {
+    return words.has(word) || words.has(word.toLowerCase());
 }
