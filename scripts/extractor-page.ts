@@ -31,9 +31,11 @@ const CONTENT_SECURITY_POLICY = [
 
 /** Builds one self-contained HTML file that runs `entryPoint`, a path from the project root. */
 export async function buildExtractorPage(outputPath: string, entryPoint = "extractor/main.ts"): Promise<void> {
-    const [mainScript, pdfWorker, parserWorker] = await Promise.all(
-        [entryPoint, "extractor/page/pdf-worker.ts", "extractor/page/parser-worker.ts"].map(bundleScript),
-    );
+    const [mainScript, pdfWorker, parserWorker] = await Promise.all([
+        bundleScript(entryPoint),
+        bundleScript("extractor/page/pdf-worker.ts"),
+        bundleScript("extractor/page/parser-worker.ts"),
+    ]);
     const html = [
         '<!doctype html><meta charset="utf-8">',
         `<meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">`,
@@ -64,7 +66,7 @@ async function bundleScript(entryPoint: string): Promise<string> {
         define: { "import.meta.url": '"file:///"' },
         logLevel: "warning",
     });
-    return outputFiles[0].text;
+    return outputFiles.map((file) => file.text).join("");
 }
 
 async function embedPdfjsResources(): Promise<string[]> {

@@ -1,3 +1,4 @@
+import { ExtractionError } from "../../errors";
 import { linearizeMath } from "./math";
 import type { ListItemLabel, Numbering } from "./numbering";
 import { type Formatting, mergeFormatting, readFormatting, type StyleSheet } from "./styles";
@@ -81,6 +82,9 @@ export class BodyRewriter {
             case "w:sectPr":
                 this.sectionTypes.push(getValue(element, "w:type"));
                 return "";
+            case "w:altChunk":
+                // Some generators embed HTML, which only Word converts, when it opens the file.
+                throw new ExtractionError("markup_file", "The document holds a w:altChunk");
             case "m:oMath":
                 return `<w:r><w:t>${escapeXml(linearizeMath(element))}</w:t></w:r>`;
             case "w:txbxContent":

@@ -1,10 +1,14 @@
 import { strToU8, zipSync } from "fflate";
 import mammoth from "mammoth";
+import { ExtractionError } from "../../errors";
+import { EXTRACTION_LIMITS } from "../../limits";
 import type { BodyRewriter } from "./body-rewriter";
 import { streamElements } from "./xml";
 
 /** mammoth needs about a hundred times its input in memory, so it gets this many characters of XML at a time. */
 const BATCH_LENGTH = 100_000;
+/** Empty paragraphs make no Sections, so they need a bound of their own. */
+const MAX_BLOCK_COUNT = 3 * EXTRACTION_LIMITS.section_count;
 const WORD_NAMESPACE = "http://schemas.openxmlformats.org/wordprocessingml/2006/main";
 
 /** The parts of mammoth's document model that are used here; mammoth ships no types for it. */
@@ -24,7 +28,11 @@ export async function* readWithMammoth(
     rewriter: BodyRewriter,
 ): AsyncGenerator<MammothElement> {
     let batch = "";
-    for await (const element of streamElements(part, ["w:p", "w:tr", "w:sectPr"])) {
+    let blockCount = 0;
+    for await (const element of streamElements(part, ["w:p", "w:tr", "w:sectPr", "w:altChunk"])) {
+        if (++blockCount > MAX_BLOCK_COUNT) {
+            throw new ExtractionError("section_count", `The part has over ${MAX_BLOCK_COUNT} paragraphs and rows`);
+        }
         batch += rewriter.rewriteBlock(element);
         if (batch.length >= BATCH_LENGTH && !rewriter.hasDeletedParagraphMark) {
             yield* await readBatch(batch);

@@ -55,7 +55,7 @@ export function createWebViewExtractor(): HostedExtractor {
 }
 
 async function getPageUri(): Promise<string> {
-    const [{ localUri }] = await Asset.loadAsync(require("../../../assets/extractor.html"));
+    const { localUri } = await Asset.fromModule(require("../../../assets/extractor.html")).downloadAsync();
     if (!localUri) {
         throw new Error("The extractor page asset has no localUri");
     }
