@@ -57,17 +57,17 @@ export async function startChatServer() {
         gemini,
         openThread,
         /** Creates a Free user with a lease, and opens its thread. */
-        async createLeaseThread() {
+        createLeaseThread: async () => {
             const user = await createUser();
             const document = await createDocument(user, { sections: buildSections(LEASE) });
             return { user, document, thread: openThread(user, document.id) };
         },
-        async createChannelThread(user: TestUser, documents: TestDocument[]) {
+        createChannelThread: async (user: TestUser, documents: TestDocument[]) => {
             const channel = { id: randomUUID(), name: "Flat hunt", documentIds: documents.map(({ id }) => id) };
             await server.request(user, "POST", "/channels", channel);
             return openThread(user, channel.id);
         },
-        async getUsedQuota(user: TestUser) {
+        getUsedQuota: async (user: TestUser) => {
             return (await server.request(user, "GET", "/me")).json<{ quota: { used: number } }>().quota.used;
         },
         listTasks: () => gemini.requests.map(({ task }) => task),

@@ -6,7 +6,8 @@ const IGNORED_WORDS = new Set(
     happen happens has have how i if in include included is it its long many may me mean mention much must my need of
     on or our please say says should tell than that the their there these they this those to under was we were what
     when where which who whom whose why will with would you your
-    document documents explain important key main overview point points summarise summarize summary text
+    amounts common compare dates differ difference differences document documents each explain important key main
+    clause period section mentioned overview point points summarise summarize summary text
     aber auf darf das dem den der des die diese diesem dieses dokument dokumente ein eine einen es für geht gibt hoch
     ich im ist kann lange man mit muss oder sind steht über und viel von wann was welche welcher wer wie wird wo worum zu
     al cómo con cuál cuáles cuándo cuánto de del dice documento documentos el en este hay la las los para por puedo qué
@@ -18,6 +19,7 @@ const IGNORED_WORDS = new Set(
 );
 
 const MIN_STEM_LENGTH = 4;
+const MAX_STEM_LENGTH = 7;
 const INFLECTION_LENGTH = 2;
 const SPACED_SCRIPT = /^[\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Greek}\p{N}]/u;
 
@@ -63,12 +65,11 @@ export function findBestSentence(text: string, keywords: string[]): string {
 }
 
 function createPattern(keyword: string): RegExp {
-    const stem = /\d/.test(keyword)
-        ? keyword
-        : keyword.slice(
-              0,
-              Math.max(MIN_STEM_LENGTH - Number(keyword.endsWith("s")), keyword.length - INFLECTION_LENGTH),
-          );
-    const escapedStem = stem.replaceAll(".", "\\.");
-    return new RegExp(SPACED_SCRIPT.test(stem) ? `(?<![\\p{L}\\p{N}])${escapedStem}` : escapedStem, "iu");
+    const stem = (/\d/.test(keyword) ? keyword : getStem(keyword)).replaceAll(".", "\\.");
+    return new RegExp(SPACED_SCRIPT.test(stem) ? `(?<![\\p{L}\\p{N}])${stem}` : stem, "iu");
+}
+
+function getStem(word: string): string {
+    const stemLength = Math.max(MIN_STEM_LENGTH, Math.min(MAX_STEM_LENGTH, word.length - INFLECTION_LENGTH));
+    return word.replace(/(?<=...)s$/, "").slice(0, stemLength);
 }

@@ -9,6 +9,9 @@ const MAX_STATEMENT_COUNT = 3;
 const MIN_RELATIVE_SCORE = 0.85;
 /** A question with no subject, such as "What is this about?", is answered from the first Sections this long. */
 const MIN_OVERVIEW_LENGTH = 80;
+const TABLE_HEADER = /^.* \| .*\n/;
+const FIGURES_QUESTION = /\b(dates|amounts)\b/i;
+const DATE_OR_AMOUNT = /\d{4}|\p{Sc}/u;
 
 interface Candidate {
     document: AnswerInput["documents"][number];
@@ -34,9 +37,10 @@ function respondWithKeywords({ input }: ResponderContext): unknown {
 function respondWithAnswer({ input, behavior }: ResponderContext): ModelAnswer {
     const { documents, history, question } = JSON.parse(input) as AnswerInput;
     const keywords = getSubject(question, history);
-    const matches = findMatches(documents.flatMap(listCandidates), keywords);
+    const candidates = documents.flatMap(listCandidates);
+    const matches = keywords.length > 0 ? findMatches(candidates, keywords) : findOverview(candidates, question);
     const statements = pickCited(matches, documents.length).map(({ document, sectionId, text }) => {
-        const sentence = findBestSentence(text, keywords);
+        const sentence = findBestSentence(text.replace(TABLE_HEADER, ""), keywords);
         const statement = sentence.replaceAll(" | ", ", ");
         const citation = {
             sectionId: behavior.inventCitation ? "D99-1" : sectionId,
@@ -70,11 +74,14 @@ function listCandidates(document: Candidate["document"]): Candidate[] {
     });
 }
 
+function findOverview(candidates: Candidate[], question: string): Candidate[] {
+    const preferred = candidates.filter(({ text }) =>
+        FIGURES_QUESTION.test(question) ? DATE_OR_AMOUNT.test(text) : text.length >= MIN_OVERVIEW_LENGTH,
+    );
+    return preferred.length > 0 ? preferred : candidates;
+}
+
 function findMatches(candidates: Candidate[], keywords: string[]): Candidate[] {
-    if (keywords.length === 0) {
-        const substantial = candidates.filter(({ text }) => text.length >= MIN_OVERVIEW_LENGTH);
-        return substantial.length > 0 ? substantial : candidates;
-    }
     const scores = scoreTexts(
         candidates.map(({ searchText }) => searchText),
         keywords,

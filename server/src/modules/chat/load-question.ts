@@ -35,7 +35,7 @@ async function loadMembers(userId: string, documentIds: string[]): Promise<Membe
     const documents = await Document.findAll({ where: { id: documentIds, userId } });
     documents.sort((first, second) => documentIds.indexOf(first.id) - documentIds.indexOf(second.id));
     const members: Member[] = [];
-    // One at a time, so that indexing a large Channel leaves the event loop to other jobs in between.
+    // One at a time, because building an index takes several times the memory that the finished index does.
     for (const document of documents) {
         const { id, title, detectedLanguage: language } = document;
         members.push({ id, title, language, index: await loadDocumentIndex(document) });

@@ -1,8 +1,8 @@
 import pLimit, { type LimitFunction } from "p-limit";
-import { chromium, type Browser, type Route } from "playwright-core";
+import { chromium, type Browser, type Page, type Route } from "playwright-core";
 import { getChromiumPath } from "../../chromium.js";
 import type { Config } from "../../config.js";
-import { ApiError } from "../../errors.js";
+import { ApiError, ConfigurationError } from "../../errors.js";
 import { resolveFontFile } from "./fonts.js";
 
 /** Every request to this reserved host is answered from memory or from a font package. */
@@ -90,11 +90,19 @@ async function printPage(browser: Browser, source: PdfSource): Promise<Buffer> {
         await context.route("**/*", (route) => serveResource(route, source));
         const page = await context.newPage();
         await page.goto(ORIGIN, { timeout: 0 });
-        await page.evaluate("document.fonts.ready");
+        await waitForFonts(page);
         return await page.pdf({ preferCSSPageSize: true, printBackground: true, tagged: true, outline: true });
     } finally {
         clearTimeout(timer);
         await context.close();
+    }
+}
+
+/** Without one installed font, of any script, Chromium loads no web font and would print blank pages. */
+async function waitForFonts(page: Page): Promise<void> {
+    const hasFont = 'document.fonts.ready.then((fonts) => [...fonts].some((font) => font.status === "loaded"))';
+    if (!(await page.evaluate(hasFont))) {
+        throw new ConfigurationError("Chromium loaded no font: install any one TrueType font, such as DejaVu Sans.");
     }
 }
 

@@ -34,12 +34,16 @@ export async function buildPdfSource(content: ExportContent): Promise<PdfSource>
     const targetStyle = getTextStyle(content.targetLanguage);
     const layout: Layout = { ...content, labels, labelStyle, sourceStyle, targetStyle };
 
+    // The first column is the original's, so a bilingual page runs in the original's direction.
+    const pageStyle = content.originalSections ? sourceStyle : targetStyle;
+
+    // The page numbers take their font and direction from the root element.
     const { source } = html`<!doctype html>
-        <html lang="${content.targetLanguage}">
+        <html lang="${targetStyle.language}" data-script="${labelStyle.script}">
             <meta charset="utf-8" />
             <title>${content.title} – ${labels[content.kind]}</title>
             <link rel="stylesheet" href="/styles.css" />
-            <body class="${content.originalSections && "bilingual"}" ${renderStyleAttributes(targetStyle)}>
+            <body class="${content.originalSections && "bilingual"}" ${renderStyleAttributes(pageStyle)}>
                 ${renderHeader(layout)}
                 ${content.kind === "summary" ? renderSummary(layout) : renderTranslation(layout)}
             </body>
@@ -57,47 +61,42 @@ function renderHeader(layout: Layout): Markup {
     // The title is not translated, so it is set in the Document's own language.
     return html`<header>
         ${renderLabel(layout, "caption", labels[kind])}
-        <h1 class="title" dir="${getTextDirection(title, sourceStyle)}" ${renderStyleAttributes(sourceStyle)}>
-            ${title}
-        </h1>
+        <h1 class="title" ${renderStyleAttributes(sourceStyle, getTextDirection(title, sourceStyle))}>${title}</h1>
         ${renderLabel(layout, "", [languages, date, labels.credit].join(" · "))}
     </header>`;
 }
 
 function renderSummary(layout: Layout): Markup[] {
-    const { sections, labels, labelStyle, targetStyle } = layout;
+    const { sections, labels, targetStyle } = layout;
     const firstKeyPoint = sections.find(({ kind }) => kind === "list");
     return sections.map((section) => {
-        // prettier-ignore
-        const citation = html` <bdi class="label citation" ${renderStyleAttributes(labelStyle)}>${labels.formatPage(section.page)}</bdi>`;
+        const suffix = section.kind === "list" ? renderCitation(layout, section.page) : undefined;
         return html`${section === firstKeyPoint && renderLabel(layout, "caption key-points", labels.keyPoints)}
-            <div class="row ${section.kind}">
-                ${renderSection(section, targetStyle, section.kind === "list" ? citation : undefined)}
-            </div>`;
+            <div class="row ${section.kind}">${renderSection(section, targetStyle, { suffix })}</div>`;
     });
 }
 
 function renderTranslation(layout: Layout): Markup {
-    const { sections, labels, originalSections } = layout;
-    const columnCaptions = html`<div class="row">
-        ${[labels.original, labels.translation].map((text) => renderLabel(layout, "caption", text))}
+    const { sections, labels, originalSections, sourceStyle, targetStyle } = layout;
+    const columnCaptions = html`<div class="row heading">
+        <div dir="${sourceStyle.direction}">${renderLabel(layout, "caption", labels.original)}</div>
+        <div dir="${targetStyle.direction}">${renderLabel(layout, "caption", labels.translation)}</div>
     </div>`;
     const rows = sections.map((section, index) => {
+        const original = originalSections?.[section.order];
+        const note = renderWarnings(layout, section.warnings);
         const startsPage = section.page !== (sections[index - 1]?.page ?? 1);
         return html`<div class="row ${section.kind}">
-            ${renderOriginal(layout, originalSections?.[section.order])}
-            <div>${renderSection(section, layout.targetStyle)}${renderWarnings(layout, section.warnings)}</div>
+            ${original && html`<div class="original">${renderSection(original, sourceStyle)}</div>`}
+            <div ${renderStyleAttributes(targetStyle)}>${renderSection(section, targetStyle, { note })}</div>
             ${startsPage && renderLabel(layout, "page-reference", labels.formatPage(section.page))}
         </div>`;
     });
     return html`${originalSections && columnCaptions}${rows}`;
 }
 
-function renderOriginal({ sourceStyle }: Layout, section: Section | undefined): Markup | undefined {
-    return (
-        section &&
-        html`<div class="original" ${renderStyleAttributes(sourceStyle)}>${renderSection(section, sourceStyle)}</div>`
-    );
+function renderCitation({ labels, labelStyle }: Layout, page: number): Markup {
+    return html` <bdi class="label citation" ${renderStyleAttributes(labelStyle)}>${labels.formatPage(page)}</bdi>`;
 }
 
 /** The reader of a PDF cannot tap a warning, so it is printed under its Section. */

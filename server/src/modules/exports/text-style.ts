@@ -19,8 +19,8 @@ export function getTextStyle(tag: string | null): TextStyle {
 }
 
 /** Returns the attributes of an element whose content is in `style`. */
-export function renderStyleAttributes({ language, script, direction }: TextStyle): Markup {
-    return html`lang="${language}" dir="${direction}" data-script="${script}"`;
+export function renderStyleAttributes(style: TextStyle, direction: string = style.direction): Markup {
+    return html`lang="${style.language}" dir="${direction}" data-script="${style.script}"`;
 }
 
 /** Returns the `dir` of a paragraph or cell. "auto" alone would turn an Arabic sentence that starts with a Latin name. */

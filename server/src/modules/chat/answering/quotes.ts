@@ -1,6 +1,6 @@
-import type { Section } from "../../documents/schemas.js";
 import { MAX_QUOTE_WORD_COUNT } from "../prompts/answer.js";
-import { CELL_SEPARATOR, getSectionText } from "../retrieval/passages.js";
+import type { Passage } from "../retrieval/document-index.js";
+import { CELL_SEPARATOR } from "../retrieval/passages.js";
 
 /** A letter or digit with its combining marks. Quotes are compared by these alone. */
 const SIGNIFICANT_CHARACTER = /[\p{L}\p{N}]\p{M}*/gu;
@@ -8,11 +8,10 @@ const SIGNIFICANT_CHARACTER = /[\p{L}\p{N}]\p{M}*/gu;
 const wordSegmenter = new Intl.Segmenter(undefined, { granularity: "word" });
 
 /**
- * Looks for `quote` in a Section, ignoring case, spacing, punctuation and Unicode form. Returns the Section's own
+ * Looks for `quote` in a passage, ignoring case, spacing, punctuation and Unicode form. Returns the Section's own
  * spelling of it, within one table cell and the word limit, so that the app finds it by an exact search.
  */
-export function findQuote(section: Section, quote: string): string | undefined {
-    const text = getSectionText(section);
+export function findQuote({ section, text }: Pick<Passage, "section" | "text">, quote: string): string | undefined {
     const trimmedQuote = quote.trim();
     if (!trimmedQuote.match(SIGNIFICANT_CHARACTER)) {
         return undefined;

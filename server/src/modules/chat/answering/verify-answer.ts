@@ -67,7 +67,8 @@ function findViolations({ statements, notFoundText }: ModelAnswer, sourceByLabel
 }
 
 function createCitation({ excerpt, section }: Source, quote: string): Citation {
-    const foundQuote = findQuote(section, quote);
+    const passages = excerpt.passages.filter((passage) => passage.section === section);
+    const foundQuote = passages.map((passage) => findQuote(passage, quote)).find(Boolean);
     return {
         documentId: excerpt.member.id,
         sectionId: section.id,

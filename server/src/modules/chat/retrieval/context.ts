@@ -1,7 +1,7 @@
 import type { DocumentIndex, Passage } from "./document-index.js";
 import { rankPassages } from "./ranking.js";
 
-export const MAX_CONTEXT_SIZE = 200_000;
+const MAX_CONTEXT_SIZE = 200_000;
 
 /** The fraction of the context that is divided equally among the members before rank alone decides. */
 const RESERVED_FRACTION = 0.5;

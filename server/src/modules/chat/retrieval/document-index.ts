@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import type { Section } from "../../documents/schemas.js";
 import { splitIntoPassages } from "./passages.js";
 import { PostingsBuilder, type PostingsTable } from "./postings.js";
@@ -9,6 +10,9 @@ const LEAD_WORD_FREQUENCY = 3;
 
 /** The least that a passage counts for, which bounds the size of the labels around very short Sections. */
 const MIN_PASSAGE_SIZE = 20;
+
+/** Indexing a very long Document takes seconds, so it lets other jobs run after this many characters. */
+const CHARACTERS_PER_SLICE = 100_000;
 
 const MAX_UNSTYLED_HEADING_LENGTH = 80;
 const UNSTYLED_HEADING = /\p{L}{2}.*(?<![,;。，；])$/u;
@@ -36,16 +40,19 @@ export interface DocumentIndex {
 }
 
 /** Builds the search index of a Document's Sections, markers included. */
-export function buildDocumentIndex(sections: readonly Section[]): DocumentIndex {
+export async function buildDocumentIndex(sections: readonly Section[]): Promise<DocumentIndex> {
     const passages = createPassages(sections);
     const builder = new PostingsBuilder();
-    const termCounts = passages.map(({ section, text }, passageIndex) => {
-        let termCount = 0;
-        splitWords(`${section.marker ?? ""} ${text}`).forEach((word, wordIndex) => {
-            termCount += builder.addWord(word, passageIndex, wordIndex < LEAD_WORD_COUNT ? LEAD_WORD_FREQUENCY : 1);
-        });
-        return termCount;
-    });
+    const termCounts: number[] = [];
+    let sliceSize = 0;
+    for (const [passageIndex, passage] of passages.entries()) {
+        termCounts.push(addPassage(builder, passage, passageIndex));
+        sliceSize += passage.size;
+        if (sliceSize >= CHARACTERS_PER_SLICE) {
+            sliceSize = 0;
+            await setImmediate();
+        }
+    }
     return {
         sections,
         passages,
@@ -54,6 +61,15 @@ export function buildDocumentIndex(sections: readonly Section[]): DocumentIndex 
         totalTermCount: termCounts.reduce((total, termCount) => total + termCount, 0),
         size: passages.reduce((total, passage) => total + passage.size, 0),
     };
+}
+
+/** Returns the passage's number of terms. */
+function addPassage(builder: PostingsBuilder, { section, text }: Passage, passageIndex: number): number {
+    let termCount = 0;
+    splitWords(`${section.marker ?? ""} ${text}`).forEach((word, wordIndex) => {
+        termCount += builder.addWord(word, passageIndex, wordIndex < LEAD_WORD_COUNT ? LEAD_WORD_FREQUENCY : 1);
+    });
+    return termCount;
 }
 
 function createPassages(sections: readonly Section[]): Passage[] {

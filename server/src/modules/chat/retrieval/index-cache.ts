@@ -13,30 +13,25 @@ const BYTES_PER_TERM = 80;
 const BYTES_PER_PASSAGE = 300;
 
 /** Keyed by the hash of the Sections, so an entry cannot be stale. */
-const indexCache = new LRUCache<string, DocumentIndex>({
+const indexCache = new LRUCache<string, DocumentIndex, Document>({
     maxSize: CACHE_SIZE_BYTES,
     sizeCalculation: estimateIndexBytes,
     ttl: CACHE_TTL_MS,
     ttlAutopurge: true,
     updateAgeOnGet: true,
+    // Concurrent questions share one build, which finishes even if its entry is evicted meanwhile.
+    fetchMethod: async (_hash, _staleIndex, { context }) => buildDocumentIndex(await loadSections(context)),
+    ignoreFetchAbort: true,
 });
 
 /** Returns a Document's search index, from the cache if it was used recently. */
-export async function loadDocumentIndex(document: Document): Promise<DocumentIndex> {
+export function loadDocumentIndex(document: Document): Promise<DocumentIndex> {
     assertHasSections(document);
-    const cachedIndex = indexCache.get(document.sectionsHash);
-    if (cachedIndex) {
-        return cachedIndex;
-    }
-    const sections = await loadSections(document);
-    // A concurrent question may have built the index while the Sections were loading.
-    const index = indexCache.get(document.sectionsHash) ?? buildDocumentIndex(sections);
-    indexCache.set(document.sectionsHash, index);
-    return index;
+    return indexCache.forceFetch(document.sectionsHash, { context: document });
 }
 
 /** Estimates the memory that an index retains, its Sections included. */
-export function estimateIndexBytes({ postings, passages, size }: DocumentIndex): number {
+function estimateIndexBytes({ postings, passages, size }: DocumentIndex): number {
     return (
         postings.values.byteLength +
         postings.idByTerm.size * BYTES_PER_TERM +

@@ -2,23 +2,18 @@ import type { Section } from "../../documents/schemas.js";
 import { splitText } from "../../translation/split-text.js";
 
 /** Long enough for a clause with its conditions and exceptions. */
-export const MAX_PASSAGE_LENGTH = 4_000;
+const MAX_PASSAGE_LENGTH = 4_000;
 export const CELL_SEPARATOR = " | ";
 
 /** A longer first row is content rather than column labels, so it is not repeated. */
 const MAX_REPEATED_HEADER_LENGTH = 400;
-
-/** Returns a Section's content as plain text, a table as one line per row. */
-export function getSectionText(section: Section): string {
-    return section.tableCells?.map(formatRow).join("\n") ?? section.text;
-}
 
 /** Splits a Section's text into passages: prose between sentences, and a table between rows, under its header. */
 export function splitIntoPassages({ text, tableCells }: Section): string[] {
     if (!tableCells) {
         return splitText(text, MAX_PASSAGE_LENGTH);
     }
-    const rows = tableCells.flatMap((row) => splitText(formatRow(row), MAX_PASSAGE_LENGTH));
+    const rows = tableCells.flatMap((row) => splitText(row.join(CELL_SEPARATOR), MAX_PASSAGE_LENGTH));
     const [header = "", ...body] = rows;
     const prefix = header.length <= MAX_REPEATED_HEADER_LENGTH ? `${header}\n` : "";
     const passages: string[] = [];
@@ -32,8 +27,4 @@ export function splitIntoPassages({ text, tableCells }: Section): string[] {
         }
     }
     return [...passages, passage];
-}
-
-function formatRow(cells: string[]): string {
-    return cells.join(CELL_SEPARATOR);
 }
