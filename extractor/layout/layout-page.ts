@@ -30,10 +30,10 @@ export interface TextSpan extends Box {
 /** The marked-content IDs of a tagged table's text, by row and cell. */
 export type TaggedRows = string[][][];
 
-/** A block-level element of a tagged PDF, with the marked-content IDs of its text. */
+/** A block-level element of a tagged PDF, with the marked-content IDs of its text. A group is text of no stated role. */
 export type TaggedElement =
     | { kind: "heading" | "list"; level: number; contentIds: string[] }
-    | { kind: "paragraph" | "note"; contentIds: string[] }
+    | { kind: "paragraph" | "note" | "group"; contentIds: string[] }
     | { kind: "table"; rows: TaggedRows };
 
 /** The input of layout analysis: one page, turned so that its main text runs horizontally. */

@@ -9,6 +9,7 @@ export interface StructureNode {
 }
 
 const HEADING_ROLE = /^(?:H(\d?)|Title)$/;
+const PARAGRAPH_ROLES = new Set(["P", "LI", "LBody", "Caption", "BibEntry"]);
 const NOTE_ROLES = new Set(["Note", "FENote"]);
 /** Roles that continue the text of their parent instead of starting a block. */
 const INLINE_ROLES = new Set([
@@ -57,7 +58,12 @@ function readChildren(node: StructureNode, listDepth: number): TaggedElement[] {
     const runs = splitIntoRuns(node.children ?? [], (child, run) => !isInline(child) || !isInline(run[0]));
     return runs.flatMap((run): TaggedElement[] =>
         isInline(run[0])
-            ? [{ kind: "paragraph", contentIds: run.flatMap(collectContentIds) }]
+            ? [
+                  {
+                      kind: PARAGRAPH_ROLES.has(node.role ?? "") ? "paragraph" : "group",
+                      contentIds: run.flatMap(collectContentIds),
+                  },
+              ]
             : readTaggedElements(run[0], listDepth),
     );
 }
@@ -72,7 +78,7 @@ function convertToListItem(node: StructureNode, elements: TaggedElement[], level
         node.children?.[0]?.role === "Lbl" && node.children.length > 1 && !isInline(node.children[1]);
     const label = hasSeparateLabel && elements[0].kind === "paragraph" ? elements[0].contentIds : [];
     const [first, ...rest] = elements.slice(hasSeparateLabel ? 1 : 0);
-    if (first?.kind !== "paragraph" && first?.kind !== "heading") {
+    if (first?.kind !== "paragraph" && first?.kind !== "group" && first?.kind !== "heading") {
         return elements;
     }
     const contentIds = [...label, ...first.contentIds];

@@ -58,11 +58,14 @@ function isAside(block: TextBlock, paragraph: TextBlock): boolean {
 function continuesParagraph(block: TextBlock, previous: TextBlock, isInterrupted: boolean): boolean {
     const lastLine = getLast(previous.lines);
     const [line] = block.lines;
-    const isAfterBreak = block.pageNumber !== previous.pageNumber || block.column !== previous.column;
+    const isInNextColumn = block.top < lastLine.top && block.left >= lastLine.right;
+    const isAfterBreak = block.pageNumber !== previous.pageNumber || isInNextColumn;
+    // Floats, the end of a region and a tree that tags single lines can also divide a sentence.
+    const isDivided = isAfterBreak || isInterrupted || block.column !== previous.column || block.isTagged === true;
     const isBodyText = previous.role === "paragraph" || previous.role === "list";
     // The structure tree repeats a list item on the page that it continues on.
     const hasNoLabel = block.role === "paragraph" || (block.role === "list" && isAfterBreak && !parseMarker(line.text));
-    if (!isBodyText || !hasNoLabel || !(isAfterBreak || isInterrupted)) {
+    if (!isBodyText || !hasNoLabel || !isDivided) {
         return false;
     }
     if (block.pageNumber > previous.pageNumber + MAX_PAGE_DISTANCE || !hasSameType(block, previous)) {
@@ -72,7 +75,7 @@ function continuesParagraph(block: TextBlock, previous: TextBlock, isInterrupted
         getWidth(lastLine) >= lastLine.fontSize * MIN_WRAPPED_LINE_WIDTH_EM &&
         !hasRoomForFirstWord(lastLine, line, previous.column.right);
     if (!endsSentence(lastLine.text) && startsLowercase(line.text)) {
-        return isFull || previous.lines.length > 1;
+        return isFull || (previous.lines.length > 1 && (isAfterBreak || isInterrupted));
     }
     if (!isAfterBreak || !isFull || hasFirstLineIndent(block)) {
         return false;

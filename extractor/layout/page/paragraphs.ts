@@ -43,6 +43,7 @@ export function splitIntoParagraphs(lines: Line[]): Line[][] {
         const isPreviousShort = hasRoomForFirstWord(previous, line, right);
         return (
             isContentsEntry(previous) ||
+            leavesListItem(line, paragraph, isPreviousShort) ||
             startsItem(line, paragraph, isPreviousShort) ||
             changesStyle(line, paragraph, isPreviousShort, continuesSentence) ||
             (!continuesSentence &&
@@ -162,4 +163,12 @@ function changesIndent(line: Line, paragraph: Line[]): boolean {
         return false;
     }
     return paragraph.length > 1 || (shift > 0 && parseMarker(previous.text) === undefined);
+}
+
+/** Returns whether line starts left of the marker of a list item that hangs or has ended, as the text after a list does. */
+function leavesListItem(line: Line, [first, second]: Line[], isPreviousShort: boolean): boolean {
+    const indent = line.fontSize * MIN_INDENT_EM;
+    const isHanging = second !== undefined && second.left > first.left + indent;
+    const isOutside = isHanging ? line.left < first.left + indent : isPreviousShort && line.left < first.left - indent;
+    return isOutside && parseMarker(first.text) !== undefined;
 }

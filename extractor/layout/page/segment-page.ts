@@ -1,7 +1,7 @@
 import { type Block, createTextBlock, isLine, type PageItem } from "../blocks";
 import { getLast, groupBy, splitIntoRuns } from "../collections";
 import { type Box, isNear, getBounds, getCenterY, getOverlapX } from "../geometry";
-import type { LayoutPage } from "../layout-page";
+import type { LayoutPage, TextSpan } from "../layout-page";
 import { findRuledTables } from "../tables/ruled-tables";
 import { mergeRulings, type Ruling, SNAP_TOLERANCE } from "../tables/rulings";
 import { findUnruledTables } from "../tables/unruled-tables";
@@ -13,37 +13,40 @@ import { splitIntoParagraphs } from "./paragraphs";
 
 const MAX_ROTATED_LINE_GAP_EM = 4;
 
-/** Splits an untagged page into tables and paragraph-level blocks in reading order. */
-export function segmentPage(page: LayoutPage, bodyFontSize: number): Block[] {
+/** Splits the spans of page into tables and paragraph-level blocks in reading order, with its header first and its footer last. */
+export function segmentPage(page: LayoutPage, bodyFontSize: number, hasMargins = true): Block[] {
     const { pageNumber } = page;
     const rulings = mergeRulings(page.rulings.filter((ruling) => !isPageEdge(ruling, page)));
     const { tables, spans, drawings } = findRuledTables(page.spans, rulings, page.shapes);
-    const { header, body, footer } = splitMargins(
-        buildFragments(spans.filter((span) => !span.isRotated)),
-        page,
-        bodyFontSize,
-    );
-    const rotatedLines = spans.filter((span) => span.isRotated).map((span) => createLine([span]));
+    const fragments = buildFragments(spans.filter((span) => !span.isRotated));
+    const { header, body, footer } = hasMargins
+        ? splitMargins(fragments, page, bodyFontSize)
+        : { header: [], body: fragments, footer: [] };
     const figures = findFigures([...page.shapes, ...drawings], body, page, bodyFontSize);
     const figureSpans = new Set(figures.flatMap((figure) => figure.lines.flatMap((line) => line.spans)));
     const items = [...body.filter((fragment) => !figureSpans.has(fragment.spans[0])), ...tables, ...figures];
     const bodyBlocks = splitIntoRegions(items).flatMap((region) =>
         segmentRegion(region, rulings.horizontals, pageNumber),
     );
-    const rotatedBlocks = splitIntoRuns(
-        rotatedLines,
+    return [
+        ...createMarginBlocks(header, pageNumber),
+        ...insertByPosition(bodyBlocks, createRotatedBlocks(spans, pageNumber)),
+        ...createMarginBlocks(footer, pageNumber),
+    ];
+}
+
+function createMarginBlocks(fragments: Line[], pageNumber: number): Block[] {
+    return splitIntoParagraphs(groupIntoLines(fragments)).map((lines) => createTextBlock(lines, "margin", pageNumber));
+}
+
+/** Returns the rotated text among spans, such as axis labels and stamps, with neighboring spans in one block. */
+function createRotatedBlocks(spans: TextSpan[], pageNumber: number): Block[] {
+    const lines = spans.filter((span) => span.isRotated).map((span) => createLine([span]));
+    const runs = splitIntoRuns(
+        lines,
         (line, run) => !isNear(line, getLast(run), line.fontSize * MAX_ROTATED_LINE_GAP_EM),
     );
-    const createMargins = (lines: Line[]): Block[] =>
-        splitIntoParagraphs(groupIntoLines(lines)).map((run) => createTextBlock(run, "margin", pageNumber));
-    return [
-        ...createMargins(header),
-        ...insertByPosition(
-            bodyBlocks,
-            rotatedBlocks.map((lines) => createTextBlock(lines, "figure", pageNumber)),
-        ),
-        ...createMargins(footer),
-    ];
+    return runs.map((run) => createTextBlock(run, "figure", pageNumber));
 }
 
 function segmentRegion(region: PageItem[], horizontals: Ruling[], pageNumber: number): Block[] {

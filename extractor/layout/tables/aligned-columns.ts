@@ -8,6 +8,7 @@ import { findInterval } from "./table-cells";
 const MAX_CROSSING_ROW_SHARE = 0.25;
 const MIN_COLUMN_GAP_EM = 0.4;
 const SPANNING_CELL_INSET_EM = 1.5;
+const MAX_CENTERING_ERROR_EM = 0.7;
 
 interface Gap {
     left: number;
@@ -67,4 +68,34 @@ function findCoverageMinima(fragments: Line[]): Gap[] {
         const next = events[index + 1];
         return event.change < 0 && next?.change > 0 ? [{ left: event.x, right: next.x, depth }] : [];
     });
+}
+
+/** Returns the bounds of the text in each column, from the rows that fill all columns; empty if there are none. */
+export function measureColumns(rows: readonly Line[][], edges: readonly number[]): Box[] {
+    const fullRows = rows.filter((row) => row.length === edges.length - 1);
+    return fullRows[0]?.map((_, index) => getBounds(fullRows.map((row) => row[index]))) ?? [];
+}
+
+/** Returns the first of the columns that a fragment of a header row is centered over. */
+export function findHeaderColumnIndex(fragment: Line, row: Line[], edges: readonly number[], columns: Box[]): number {
+    const tolerance = fragment.fontSize * MAX_CENTERING_ERROR_EM;
+    const ownIndex = findColumnIndex(edges, fragment);
+    const isCenteredFrom = (first: Box, firstIndex: number): boolean =>
+        columns
+            .slice(firstIndex + 1)
+            .some(
+                (last) =>
+                    Math.abs((first.left + last.right) / 2 - getCenterX(fragment)) <= tolerance &&
+                    row.every((other) => other === fragment || other.right <= first.left || other.left >= last.right),
+            );
+    const ownColumn = columns[ownIndex];
+    const fitsOwnColumn =
+        ownColumn === undefined ||
+        Math.abs(ownColumn.left - fragment.left) <= tolerance ||
+        Math.abs(ownColumn.right - fragment.right) <= tolerance ||
+        Math.abs(getCenterX(ownColumn) - getCenterX(fragment)) <= tolerance;
+    const firstIndexes = fitsOwnColumn
+        ? []
+        : columns.slice(0, ownIndex + 1).flatMap((column, index) => (isCenteredFrom(column, index) ? [index] : []));
+    return firstIndexes.at(-1) ?? ownIndex;
 }

@@ -3,7 +3,7 @@ import { getLast, groupBy, splitIntoRuns } from "../collections";
 import { getCenterY } from "../geometry";
 import { createLine, type Line, splitAtWideGaps } from "../page/lines";
 import { isBullet } from "../text/list-markers";
-import { findColumnEdges, findColumnIndex } from "./aligned-columns";
+import { findColumnEdges, findColumnIndex, findHeaderColumnIndex, measureColumns } from "./aligned-columns";
 import type { Ruling } from "./rulings";
 import { splitFragmentsAtColumns } from "./split-spans";
 import { createTable } from "./table-cells";
@@ -18,8 +18,13 @@ export function buildAlignedTable(lines: Line[], rowRulings: readonly Ruling[]):
     const gapRows = lines.map(splitIntoCellFragments);
     const edges = findColumnEdges(gapRows);
     const fragmentRows = splitFragmentsAtColumns(gapRows, edges);
+    const columns = measureColumns(fragmentRows, edges);
     const tableLines = lines.map((line, index): TableLine => {
-        const fragmentsByColumn = groupBy(fragmentRows[index], (fragment) => findColumnIndex(edges, fragment));
+        const fragmentsByColumn = groupBy(fragmentRows[index], (fragment) =>
+            index < MAX_HEADER_LINE_COUNT
+                ? findHeaderColumnIndex(fragment, fragmentRows[index], edges, columns)
+                : findColumnIndex(edges, fragment),
+        );
         const cells = edges
             .slice(1)
             .map((_, column) => fragmentsByColumn.get(column)?.flatMap(({ spans }) => spans) ?? []);

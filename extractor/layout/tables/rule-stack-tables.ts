@@ -1,8 +1,8 @@
 import type { Table } from "../blocks";
-import { getLast, splitIntoRuns } from "../collections";
+import { getLast, getShare, splitIntoRuns } from "../collections";
 import { type Box, containsCenter, getBounds, getHeight, getOverlapX, getOverlapY, getWidth } from "../geometry";
 import type { TextSpan } from "../layout-page";
-import { buildFragments, groupIntoLines, type Line } from "../page/lines";
+import { buildFragments, groupIntoLines, isSameLine, type Line } from "../page/lines";
 import { startsCaption } from "../text/text-patterns";
 import { buildAlignedTable, splitIntoCellFragments } from "./aligned-tables";
 import { getRulingBounds, type Ruling } from "./rulings";
@@ -28,6 +28,9 @@ const MIN_OUTER_ROW_FILLED_SHARE = 0.6;
 const MAX_TITLE_LINE_COUNT = 3;
 const MIN_GRID_LINE_COUNT = 4;
 const GRID_LINE_SPACING_TOLERANCE = 1;
+const MIN_WRAPPED_CELL_INDENT_EM = 2;
+const MAX_WRAPPED_CELL_GAP_EM = 0.5;
+const MIN_LABELLED_LINE_SHARE = 0.5;
 
 /** Returns the tables that have horizontal rules or stripes of equal extent and no vertical lines. */
 export function findRuleStackTables(horizontals: readonly Ruling[], spans: readonly TextSpan[]): Table[] {
@@ -50,7 +53,9 @@ export function findRuleStackTables(horizontals: readonly Ruling[], spans: reado
                 const above = takeOuterRows(getLines(0, bounds.top).reverse(), bounds, innerRows.flat()).reverse();
                 const below = takeOuterRows(getLines(bounds.bottom, Infinity), bounds, innerRows.flat());
                 const rows = [above, ...innerRows, below].filter((lines) => lines.length > 0);
-                return rows.length > 1 ? [buildAlignedTable(rows.flat(), rowRulings)] : [];
+                return rows.length > 1 && !hasLabelsOutside(rows.flat(), fragments)
+                    ? [buildAlignedTable(rows.flat(), rowRulings)]
+                    : [];
             })
             .filter((table) => isPlausibleTable(table, true));
     });
@@ -122,7 +127,23 @@ function takeOuterRows(outerLines: Line[], bounds: Box, innerLines: Line[]): Lin
     const count = outerLines.findIndex((line, index) => {
         const isAdjacent = -getOverlapY(line, outerLines[index - 1] ?? bounds) <= line.fontSize * MAX_OUTER_ROW_GAP_EM;
         const isRow = splitIntoCellFragments(line).length >= Math.max(2, columnCount * MIN_OUTER_ROW_FILLED_SHARE);
-        return !isAdjacent || !isRow || !isWithin(line, bounds) || startsCaption(line.text);
+        const isWrappedCell =
+            index > 0 &&
+            line.left > outerLines[0].left + line.fontSize * MIN_WRAPPED_CELL_INDENT_EM &&
+            -getOverlapY(line, outerLines[index - 1]) < line.fontSize * MAX_WRAPPED_CELL_GAP_EM;
+        return !isAdjacent || !(isRow || isWrappedCell) || !isWithin(line, bounds) || startsCaption(line.text);
     });
     return count < 0 ? outerLines : outerLines.slice(0, count);
+}
+
+/** Returns whether lines continue rows that start left of the rules, as in a statement that only underlines its figures. */
+function hasLabelsOutside(lines: Line[], fragments: Line[]): boolean {
+    const fragmentsByNextIndex = new Map(
+        fragments.map((fragment) => [getLast(fragment.spans).sourceIndex + 1, fragment]),
+    );
+    const hasLabel = (line: Line): boolean => {
+        const previous = fragmentsByNextIndex.get(line.sourceIndex);
+        return previous !== undefined && isSameLine(previous, line) && previous.right < line.left;
+    };
+    return getShare(lines, hasLabel) >= MIN_LABELLED_LINE_SHARE;
 }

@@ -32,7 +32,7 @@ export function groupIntoRows(tableLines: readonly TableLine[]): TableLine[][] {
     return splitIntoRuns(tableLines, (tableLine, row, index) => {
         const pitch = getPitchEm(getLast(row), tableLine);
         if (isWrittenByCell && pitch <= MAX_CELL_PITCH_EM && !stacksNumbers(tableLine, row)) {
-            return isSourceBreak[index] && (countMatches(tableLine.cells, hasText) > 1 || !continuesCells(tableLine));
+            return isSourceBreak[index] && !wrapsLastCell(tableLine, row);
         }
         if (pitch < MAX_OVERLAPPING_PITCH_EM) {
             return false;
@@ -114,4 +114,10 @@ function findSourceBreaks(tableLines: readonly TableLine[]): boolean[] {
         maxIndexAbove = Math.max(maxIndexAbove, ...lineIndexes);
         return isBreak;
     });
+}
+
+/** Returns whether tableLine only has text below the last cell of row, which the source order cannot tell from a new row. */
+function wrapsLastCell(tableLine: TableLine, row: TableLine[]): boolean {
+    const columnIndex = tableLine.cells.findIndex(hasText);
+    return columnIndex > 0 && [...row, tableLine].every(({ cells }) => !cells.slice(columnIndex + 1).some(hasText));
 }

@@ -21,7 +21,10 @@ export function isPlausibleTable(table: Table, isRuled: boolean): boolean {
     const rows = getCellTexts(table);
     const columnCount = rows[0].length;
     const recordCount = countMatches(rows, (row) => countMatches(row, (text) => text !== "") > 1);
-    const minRecordCount = columnCount === 2 && !isRuled ? MIN_UNRULED_PAIR_COUNT : MIN_RECORD_COUNT;
+    const minRecordCount =
+        columnCount === 2 && !isRuled && table.rows.every(([cell]) => cell.length <= 1)
+            ? MIN_UNRULED_PAIR_COUNT
+            : MIN_RECORD_COUNT;
     const minFilledShare = isRuled ? MIN_FILLED_SHARE.ruled : MIN_FILLED_SHARE.unruled;
     if (recordCount < minRecordCount || getFilledShare(table) < minFilledShare || isContents(rows)) {
         return false;
@@ -31,7 +34,7 @@ export function isPlausibleTable(table: Table, isRuled: boolean): boolean {
         : hasWordHeaders(rows) && hasWords(rows) && !isList(rows) && !isFormulas(rows) && !isCode(table, rows);
 }
 
-/** Returns whether table has gaps and no words in its first row or column, like the value labels of a chart. */
+/** Returns whether table has gaps and no row or column of labels, like the value labels of a chart. */
 export function isChartLike(table: Table): boolean {
     const rows = getCellTexts(table);
     const filledShare = getFilledShare(table);
@@ -91,10 +94,13 @@ function isCode(table: Table, rows: string[][]): boolean {
     return table.rows.flat(2).every((line) => line.font.isMonospace) && !rows.flat().some(isNumericValue);
 }
 
-/** Returns whether at least half of the first row or of the first column is words. */
+/** Returns whether at least half of the first row or of any column is words. */
 function hasWordHeaders(rows: string[][]): boolean {
     const isWord = (text: string): boolean => HEADER_WORD.test(text);
-    return getShare(rows[0], isWord) >= MIN_WORD_SHARE || getShare(rows, (row) => isWord(row[0])) >= MIN_WORD_SHARE;
+    return (
+        getShare(rows[0], isWord) >= MIN_WORD_SHARE ||
+        rows[0].some((_, index) => getShare(rows, (row) => isWord(row[index])) > MIN_WORD_SHARE)
+    );
 }
 
 /** Returns whether enough cells hold more than the single letters and digits of a diagram or a matrix. */

@@ -1,8 +1,9 @@
 import type { PageItem, Table } from "../blocks";
 import { getMedian, getShare } from "../collections";
 import { getBounds, getOverlapX, getWidth } from "../geometry";
-import type { Line } from "../page/lines";
-import { startsCaption } from "../text/text-patterns";
+import { type Line, splitAtWideGaps } from "../page/lines";
+import { isMarkerOnly } from "../text/list-markers";
+import { isNumericValue, startsCaption } from "../text/text-patterns";
 import { buildAlignedTable, splitIntoCellFragments } from "./aligned-tables";
 import type { Ruling } from "./rulings";
 import { isPlausibleTable } from "./table-test";
@@ -20,7 +21,7 @@ const MIN_ROW_PADDING_EM = 0.15;
 
 /** Replaces each run of lines whose gaps align as columns by a table. */
 export function findUnruledTables(lines: Line[], horizontals: readonly Ruling[]): PageItem[] {
-    const rows = lines.map(splitIntoCellFragments);
+    const rows = lines.map((line) => (isListItem(line) ? [line] : splitIntoCellFragments(line)));
     const buildTable = (start: number, end: number): Table | undefined => {
         const tableLines = lines.slice(start, end);
         const table = buildAlignedTable(tableLines, findRowRulings(tableLines, horizontals));
@@ -98,4 +99,10 @@ function findRowRulings(lines: Line[], horizontals: readonly Ruling[]): Ruling[]
     return horizontals.filter(
         ({ start, end }) => Math.min(end, bounds.right) - Math.max(start, bounds.left) > getWidth(bounds) / 2,
     );
+}
+
+/** Returns whether the only wide gap of line is the tab after its marker. */
+function isListItem(line: Line): boolean {
+    const fragments = splitAtWideGaps(line);
+    return fragments.length === 2 && isMarkerOnly(fragments[0].text) && !isNumericValue(fragments[1].text);
 }

@@ -1,4 +1,4 @@
-import { getWordSeparator } from "./scripts";
+import { getWordSeparator, hasRightToLeftCharacter } from "./scripts";
 
 /** What a document shows about its own spelling. */
 export interface Vocabulary {
@@ -41,13 +41,14 @@ export function collectVocabulary(lineTexts: readonly string[]): Vocabulary {
 
 /** Joins the lines of a paragraph, removing each line-end hyphen at which a word continues. */
 export function joinLines(lineTexts: readonly string[], vocabulary: Vocabulary): string {
-    return lineTexts
+    const joined = lineTexts
         .map((text, index) =>
             index + 1 < lineTexts.length ? terminateLine(text, lineTexts[index + 1], vocabulary) : text,
         )
         .join("")
         .replaceAll(SOFT_HYPHEN, "")
         .replace(DECOMPOSED_SARA_AM, "$1\u0e33");
+    return restoreMirroredParentheses(joined);
 }
 
 function terminateLine(text: string, nextText: string, vocabulary: Vocabulary): string {
@@ -82,4 +83,10 @@ function isCompound(head: string, tail: string, vocabulary: Vocabulary): boolean
 
 function hasWord({ words }: Vocabulary, word: string): boolean {
     return words.has(word) || words.has(word.toLowerCase());
+}
+
+/** Some producers store the parentheses of right-to-left text as they are drawn, so that each pair is reversed. */
+function restoreMirroredParentheses(text: string): string {
+    const isMirrored = hasRightToLeftCharacter(text) && /^(?:\)\()+$/.test(text.replace(/[^()]/g, ""));
+    return isMirrored ? text.replace(/[()]/g, (parenthesis) => (parenthesis === "(" ? ")" : "(")) : text;
 }
