@@ -110,6 +110,7 @@ describe("POST /documents/:id/translate", () => {
 
 describe("GET /results/:id", () => {
     it("returns only the Sections after a revision", async () => {
+        server.context.config.translationBatchSize = 1;
         const started = await startTranslation(buildChunkSections(3));
         const { sections } = await waitUntilFinished(started);
 

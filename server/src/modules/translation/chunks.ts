@@ -2,6 +2,8 @@ import type { Section } from "../documents/schemas.js";
 import { listSegments, MAX_CHUNK_LENGTH, type Segment } from "./segments.js";
 
 export const MAX_CHUNK_SEGMENTS = 32;
+/** Bounds one commit, since Sections without letters add no segment. */
+const MAX_CHUNK_SECTIONS = 500;
 
 /** The segments of one request, and the unit of commit. */
 export interface Chunk {
@@ -28,15 +30,19 @@ function* generateChunks(sections: readonly Section[], skippedSegmentCount: numb
     let chunk: Chunk = { segments: [], completedSections: [] };
     for (const [sectionIndex, section] of sections.entries()) {
         const segments = listSegments(section).slice(sectionIndex === 0 ? skippedSegmentCount : 0);
-        const groups = fitsInChunk(segments) ? [segments] : segments.map((segment) => [segment]);
-        for (const group of groups) {
+        const groupSize = fitsInChunk(segments) ? segments.length : 1;
+        for (let start = 0; start < segments.length; start += groupSize) {
+            const group = segments.slice(start, start + groupSize);
             if (!fitsInChunk([...chunk.segments, ...group])) {
                 yield chunk;
                 chunk = { segments: [], completedSections: [] };
             }
             chunk.segments.push(...group);
         }
-        chunk.completedSections.push(section);
+        if (chunk.completedSections.push(section) === MAX_CHUNK_SECTIONS) {
+            yield chunk;
+            chunk = { segments: [], completedSections: [] };
+        }
     }
     if (chunk.completedSections.length > 0) {
         yield chunk;

@@ -12,6 +12,9 @@ export function selectEntries(glossary: GlossaryEntry[], text: string, language:
 
 /** Appends the usable entries of `candidates` to `glossary`. A term that is already there keeps its rendering. */
 export function extendGlossary(glossary: GlossaryEntry[], candidates: GlossaryEntry[]): GlossaryEntry[] {
+    if (candidates.length === 0) {
+        return glossary;
+    }
     const entriesByKey = new Map(glossary.map((entry) => [getTermKey(entry.term), entry]));
     for (const { term, rendering } of candidates) {
         const key = getTermKey(term);
@@ -32,8 +35,12 @@ export function findIgnoredTerms(
     translatedText: string,
     targetLanguage: string,
 ): string[] {
+    const termCounts = countTerms(sourceText, glossary);
+    if (termCounts.size === 0) {
+        return [];
+    }
     const countRenderings = createInflectedCounter(translatedText, targetLanguage);
-    return [...countTerms(sourceText, glossary)]
+    return [...termCounts]
         .filter(([{ rendering }, termCount]) => countRenderings(rendering) < termCount / 2)
         .map(([{ term }]) => term);
 }

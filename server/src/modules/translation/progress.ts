@@ -2,7 +2,7 @@ import type { Section } from "../documents/schemas.js";
 import { loadCheckpoints, saveGlossaryEntries, saveResultSections } from "../results/content.js";
 import { ResultCheckpoint, ResultSectionRow } from "../results/model.js";
 import { commitResult, type ResultRun } from "../results/run.js";
-import { rebuildSection, type TranslatedSegment } from "./segments.js";
+import { listSegments, rebuildSection, type TranslatedSegment } from "./segments.js";
 import type { TranslatedChunk } from "./translate-batch.js";
 
 /** What a translation has committed, as far as the next commit depends on it. */
@@ -35,21 +35,12 @@ export async function loadPartialTranslations({ result }: ResultRun): Promise<Tr
 /** Stores the chunk's completed Sections, its new terms and its part of an unfinished Section in one transaction. */
 export async function commitChunk(run: ResultRun, progress: Progress, chunk: TranslatedChunk): Promise<Progress> {
     const { id: resultId, targetLanguage, totalCount } = run.result;
-    const { partialTranslations: earlierTranslations } = progress;
-    const hasCompletedSection = chunk.completedSections.length > 0;
-
-    const sections = chunk.completedSections.map((section, index) => {
-        const translations = chunk.translations.filter((_, position) => chunk.segments[position]?.section === section);
-        return rebuildSection(
-            section,
-            index === 0 ? [...earlierTranslations, ...translations] : translations,
-            targetLanguage,
-        );
-    });
-    const unfinishedTranslations = chunk.translations.filter(
-        (_, position) => !chunk.completedSections.some((section) => section === chunk.segments[position]?.section),
+    // The translations are in document order, so each completed Section takes its own from the front.
+    const translations = [...progress.partialTranslations, ...chunk.translations];
+    const sections = chunk.completedSections.map((section) =>
+        rebuildSection(section, translations.splice(0, listSegments(section).length), targetLanguage),
     );
-    const keptTranslations = hasCompletedSection ? [] : earlierTranslations;
+    const savedCount = sections.length > 0 ? 0 : progress.partialTranslations.length;
     // Sections that the final audit translates again are counted already.
     const completedCount = Math.min(progress.completedCount + sections.length, totalCount);
 
@@ -57,17 +48,17 @@ export async function commitChunk(run: ResultRun, progress: Progress, chunk: Tra
         const result = await commitResult(run, { completedCount }, transaction);
         await saveResultSections(result, sections, transaction);
         await saveGlossaryEntries(result, chunk.newTerms, progress.glossarySize, transaction);
-        if (hasCompletedSection && earlierTranslations.length > 0) {
+        if (savedCount < progress.partialTranslations.length) {
             await ResultCheckpoint.destroy({ where: { resultId }, transaction });
         }
-        if (unfinishedTranslations.length > 0) {
-            const checkpoint = { resultId, position: keptTranslations.length, content: unfinishedTranslations };
+        if (savedCount < translations.length) {
+            const checkpoint = { resultId, position: savedCount, content: translations.slice(savedCount) };
             await ResultCheckpoint.create(checkpoint, { returning: false, transaction });
         }
     });
     return {
         completedCount,
         glossarySize: progress.glossarySize + chunk.newTerms.length,
-        partialTranslations: [...keptTranslations, ...unfinishedTranslations],
+        partialTranslations: translations,
     };
 }

@@ -20,6 +20,9 @@ export interface TranslatedSegment {
     warnings: SectionWarning[];
 }
 
+/** A Section that spans many batches would otherwise be split again for each. */
+const segmentCache = new WeakMap<Section, Segment[]>();
+
 /** Returns a Section's text, or a table's cells row by row. */
 export function listTexts(section: Pick<Section, "text" | "tableCells">): string[] {
     return section.tableCells?.flat() ?? [section.text];
@@ -27,10 +30,14 @@ export function listTexts(section: Pick<Section, "text" | "tableCells">): string
 
 /** Returns the segments of `section`. Text without letters is no segment, so it is never sent. */
 export function listSegments(section: Section): Segment[] {
-    return listTexts(section)
-        .flatMap((text) => splitText(text, MAX_CHUNK_LENGTH))
-        .filter(hasLetter)
-        .map((piece, index) => ({ section, index, text: piece.trim() }));
+    const segments =
+        segmentCache.get(section) ??
+        listTexts(section)
+            .flatMap((text) => splitText(text, MAX_CHUNK_LENGTH))
+            .filter(hasLetter)
+            .map((piece, index) => ({ section, index, text: piece.trim() }));
+    segmentCache.set(section, segments);
+    return segments;
 }
 
 /** Puts `translations`, one for each segment of `section`, into a copy of the Section's structure. */

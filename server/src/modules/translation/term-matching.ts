@@ -13,8 +13,9 @@ const PREFIX_INFLECTING_LANGUAGES = new Set(["cy", "ga", "gd", "ny", "sn", "st",
 const MIN_STEM_LENGTH = 3;
 const MAX_ENDING_LENGTH = 3;
 const MIN_STEM_RATIO = 0.6;
+/** Inflection can replace the last letter of a word of five letters, and the last two of a word of nine. */
 const LETTERS_PER_ENDING_LETTER = 4;
-const MASK_CHARACTER = "\0";
+const MAX_REPLACED_ENDING_LENGTH = 2;
 
 /** Returns the form in which two spellings of one term are equal. */
 export function getTermKey(term: string): string {
@@ -28,14 +29,19 @@ export function getTermKey(term: string): string {
 export function countTerms(text: string, glossary: GlossaryEntry[]): Map<GlossaryEntry, number> {
     const counts = new Map<GlossaryEntry, number>();
     const casedText = normalizeSpacing(text);
-    let lowerText = toLowerCase(casedText);
+    const lowerText = toLowerCase(casedText);
+    const matchedMask = new Uint8Array(lowerText.length);
     for (const entry of glossary.toSorted((first, second) => second.term.length - first.term.length)) {
         const key = getTermKey(entry.term);
         for (let start = lowerText.indexOf(key); start >= 0; start = lowerText.indexOf(key, start + 1)) {
             const end = start + key.length;
-            if (isWholeWord(lowerText, start, end) && hasTermCase(casedText.slice(start, end), entry.term)) {
+            if (
+                !matchedMask.subarray(start, end).includes(1) &&
+                isWholeWord(lowerText, start, end) &&
+                hasTermCase(casedText.slice(start, end), entry.term)
+            ) {
                 counts.set(entry, (counts.get(entry) ?? 0) + 1);
-                lowerText = lowerText.slice(0, start) + MASK_CHARACTER.repeat(key.length) + lowerText.slice(end);
+                matchedMask.fill(1, start, end);
             }
         }
     }
@@ -58,19 +64,29 @@ export function createInflectedCounter(text: string, language: string | null): (
 
 /** Returns a pattern for `term` as a whole phrase, each of whose words may have another ending. */
 export function createTermPattern(term: string): RegExp {
-    const words = (term.normalize().match(WORD) ?? []).map((word) => {
-        const endingLength = Math.min(MAX_ENDING_LENGTH - 1, Math.floor((word.length - 1) / LETTERS_PER_ENDING_LETTER));
-        return UNSPACED_LETTER.test(word)
-            ? word
-            : `${word.slice(0, word.length - endingLength)}[\\p{L}\\p{M}]{0,${endingLength + MAX_ENDING_LENGTH}}`;
-    });
+    const words = (term.normalize().match(WORD) ?? []).map(createWordPattern);
     const phrase = words.join("[^\\p{L}\\p{N}]*");
     // Only cased letters bound the phrase: Arabic and Hebrew attach articles and prepositions to a word.
     return new RegExp(UNSPACED_LETTER.test(term) ? phrase : `(?<!\\p{LC})${phrase}(?!\\p{LC})`, "iu");
 }
 
+function createWordPattern(word: string): string {
+    if (UNSPACED_LETTER.test(word) || word.length <= MIN_STEM_LENGTH) {
+        return `${word}s?`;
+    }
+    const endingLength = Math.min(
+        MAX_REPLACED_ENDING_LENGTH,
+        Math.floor((word.length - 1) / LETTERS_PER_ENDING_LETTER),
+    );
+    return `${word.slice(0, word.length - endingLength)}[\\p{L}\\p{M}]{0,${endingLength + MAX_ENDING_LENGTH}}`;
+}
+
 function normalizeSpacing(text: string): string {
-    return text.normalize().replace(/\s+/g, " ").replaceAll("’", "'").trim();
+    return text
+        .normalize()
+        .replace(/\s{2,}|[^\S ]/g, " ")
+        .replaceAll("’", "'")
+        .trim();
 }
 
 /** Preserves the length of `text`, which the lower case of "İ" alone would change. */

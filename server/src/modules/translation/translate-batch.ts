@@ -19,33 +19,53 @@ export interface TranslatedChunk extends Chunk {
 }
 
 /**
- * Translates `chunks` concurrently and yields them in order, each as soon as it can be. A chunk is repaired against the
- * terms of all chunks up to itself, so the outcome is that of translating them one by one. If a chunk fails, those
- * before it are still yielded, and the caller aborts the remaining requests.
+ * Translates `chunks` concurrently and yields them in order, each as soon as it can be. Consecutive chunks that are
+ * ready together are yielded as one, to share a transaction. If a chunk fails, those before it are still yielded, and
+ * the caller aborts the remaining requests.
  */
 export async function* translateBatch(options: BatchOptions, chunks: Chunk[]): AsyncGenerator<TranslatedChunk> {
-    let runningGlossary = Promise.resolve(options.glossary);
-    const translatedChunks = chunks.map(async (chunk) => {
-        const requestOptions = { ...options, context: options.getContext(chunk) };
-        const glossaryBefore = runningGlossary;
-        const draft = draftChunk(requestOptions, chunk.segments);
-        const glossaryAfter = Promise.all([glossaryBefore, draft]).then(([glossary, { newTerms }]) =>
-            extendGlossary(glossary, options.acceptsNewTerms ? newTerms : []),
-        );
-        runningGlossary = glossaryAfter;
-
-        const [{ length: knownTermCount }, glossary, { translations: drafts }] = await Promise.all([
-            glossaryBefore,
-            glossaryAfter,
-            draft,
-        ]);
-        const translations = await repairChunk({ ...requestOptions, glossary }, chunk.segments, drafts);
-        return { ...chunk, translations, newTerms: glossary.slice(knownTermCount) };
-    });
-
+    const readyChunks = new Map<number, TranslatedChunk>();
+    const tasks = startChunks(options, chunks).map(async (promise, index) => readyChunks.set(index, await promise));
     // A chunk can fail before its turn, or after the caller has stopped. Neither is an unhandled rejection.
-    void Promise.allSettled(translatedChunks);
-    for (const translatedChunk of translatedChunks) {
-        yield await translatedChunk;
+    void Promise.allSettled(tasks);
+
+    for (let index = 0; index < tasks.length;) {
+        await tasks[index];
+        const group: TranslatedChunk[] = [];
+        for (let chunk = readyChunks.get(index); chunk; chunk = readyChunks.get(++index)) {
+            group.push(chunk);
+        }
+        yield mergeChunks(group);
     }
+}
+
+/**
+ * Requests all drafts at once. A chunk's repair waits only for the drafts before it, whose new terms it must follow,
+ * so the glossary is the same as if the chunks were translated one by one.
+ */
+function startChunks(options: BatchOptions, chunks: Chunk[]): Promise<TranslatedChunk>[] {
+    let runningGlossary = Promise.resolve(options.glossary);
+    return chunks.map(async (chunk) => {
+        const requestOptions = { ...options, context: options.getContext(chunk) };
+        const step = Promise.all([runningGlossary, draftChunk(requestOptions, chunk.segments)]).then(
+            ([earlierGlossary, draft]) => {
+                const glossary = extendGlossary(earlierGlossary, options.acceptsNewTerms ? draft.newTerms : []);
+                return { glossary, newTerms: glossary.slice(earlierGlossary.length), drafts: draft.translations };
+            },
+        );
+        runningGlossary = step.then(({ glossary }) => glossary);
+
+        const [{ newTerms, drafts }, glossary] = await Promise.all([step, runningGlossary]);
+        const translations = await repairChunk({ ...requestOptions, glossary }, chunk.segments, drafts);
+        return { ...chunk, translations, newTerms };
+    });
+}
+
+function mergeChunks(chunks: TranslatedChunk[]): TranslatedChunk {
+    return {
+        segments: chunks.flatMap(({ segments }) => segments),
+        completedSections: chunks.flatMap(({ completedSections }) => completedSections),
+        translations: chunks.flatMap(({ translations }) => translations),
+        newTerms: chunks.flatMap(({ newTerms }) => newTerms),
+    };
 }

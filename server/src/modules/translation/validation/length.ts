@@ -1,13 +1,14 @@
-/** How many Latin letters one character of a denser script stands for. */
+/** How many Latin letters one character of another script stands for. */
 const SCRIPT_WEIGHTS: [RegExp, number][] = [
     [/\p{sc=Han}/gu, 3],
     [/\p{sc=Hang}/gu, 2.3],
     [/[\p{sc=Hira}\p{sc=Kana}\p{sc=Ethi}]/gu, 1.5],
     [/[\p{sc=Arab}\p{sc=Hebr}]/gu, 1.2],
+    [/[\p{sc=Taml}\p{sc=Mlym}\p{sc=Mymr}\p{sc=Khmr}]/gu, 0.8],
 ];
-const MAX_LENGTH_RATIO = 2;
+const MAX_LENGTH_RATIO = 1.75;
 /** Added to both lengths, because short texts vary most: "GDP" is "Bruttoinlandsprodukt". */
-const LENGTH_SMOOTHING = 30;
+const LENGTH_SMOOTHING = 40;
 
 /** Returns the length of `text` in Latin-letter equivalents, without spaces and punctuation. */
 export function getWeightedLength(text: string): number {

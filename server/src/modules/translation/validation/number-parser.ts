@@ -1,4 +1,4 @@
-import { getScaleWords, type ScaleWord } from "./scale-words.js";
+import { getScaleWords, isAbbreviation, matchScaleWords, type ScaleWord } from "./scale-words.js";
 
 const NUMBER_TOKEN = /\d+(?:[.,'’٫٬，．]\d+|[^\S\n]\d{3}(?!\d))*/g;
 const INTEGER = /^\d+$/;
@@ -10,40 +10,95 @@ const NON_ASCII_DIGIT = /(?![0-9])\p{Nd}/gu;
 const DIGIT = /\p{Nd}/u;
 const AFTERNOON_SUFFIX = /^(?:[:.]\d\d)?\s?p\.?\s?m\b/;
 const MINUTES_SUFFIX = /^(?::|\s?h\s?)\d\d/;
-const SUFFIX_LENGTH = 24;
+/** A decade or an ordinal: "1970s", "70er", "19th", "19e", "20世纪", "70年代". */
+const ORDINAL_SUFFIX = /^(?:['’]?s|st|nd|rd|th|er|e|ème)\b|^\s?(?:世[纪紀]|年代|세기|년대)/;
+/** The rest of a range whose scale word applies to both ends: "30 to 50 thousand". */
+const RANGE_END = /^\s?[^\d\s]{1,4}\s?\d[\d.,]*/;
+/** Plain text writes "m²" as "m2". */
+const UNIT_EXPONENT = /(?<=[mм])[23]\b/g;
+const SUFFIX_LENGTH = 32;
 const HOURS_ON_CLOCK = 12;
 const BUDDHIST_ERA_OFFSET = 543;
 const BUDDHIST_ERA_LANGUAGES = new Set(["th", "lo", "km"]);
 const SIGNIFICANT_DIGITS = 12;
+const MIN_COMPOUND_MULTIPLIER = 1e4;
 
 export interface ParsedNumber {
     /** As written in the text. */
     text: string;
     /** The canonical values that the number may denote, the literal one first. */
     values: string[];
+    /** Those of `values` that follow from a scale word after the number; empty if there is none. */
+    scaledValues: string[];
     /** The values of its groups of digits, in case it is a date, a time or a list. */
     parts: string[];
+    /** Many languages write ordinals and decades in words. */
+    isOrdinal: boolean;
 }
 
 /** Finds the numbers of `text` in any digits and any local format. */
 export function parseNumbers(text: string, language: string): ParsedNumber[] {
-    const asciiText = text.replace(NON_ASCII_DIGIT, convertDigit);
-    const hasSameIndexes = asciiText.length === text.length;
-    return [...asciiText.matchAll(NUMBER_TOKEN)].flatMap(({ 0: token, index }) => {
+    const scaleWords = getScaleWords(language);
+    const asciiText = text.replace(NON_ASCII_DIGIT, convertDigit).replace(UNIT_EXPONENT, " ");
+    const displayText = asciiText.length === text.length ? text : asciiText;
+    const numbers: ParsedNumber[] = [];
+    let previousEnd = 0;
+    for (const { 0: token, index } of asciiText.matchAll(NUMBER_TOKEN)) {
         const end = index + token.length;
-        const tokenText = hasSameIndexes ? text.slice(index, end) : token;
-        const parts = token.split(/\D/).map((digits) => formatValue(digits));
-        const value = parseValue(token);
-        if (value === null) {
-            return parts.map((part) => ({ text: tokenText, values: [part], parts: [part] }));
-        }
         const suffix = asciiText.slice(end, end + SUFFIX_LENGTH).toLowerCase();
-        const alternatives = [
-            ...listScaledValues(token, value, suffix, getScaleWords(language)),
-            ...listCalendarValues(Number(value), suffix, language),
-        ];
-        return [{ text: tokenText, values: [value, ...alternatives.map(String)], parts }];
-    });
+        const tokenNumbers = parseToken(token, displayText.slice(index, end), suffix, language);
+        const compound = joinCompound(numbers.at(-1), asciiText.slice(previousEnd, index), tokenNumbers[0], scaleWords);
+        if (compound) {
+            numbers.splice(-1, 1, compound);
+        } else {
+            numbers.push(...tokenNumbers);
+        }
+        previousEnd = end;
+    }
+    return numbers;
+}
+
+function parseToken(token: string, text: string, suffix: string, language: string): ParsedNumber[] {
+    const parts = token.split(/\D/).map((digits) => formatValue(digits));
+    const value = parseValue(token);
+    if (value === null) {
+        return parts.map((part) => ({ text, values: [part], scaledValues: [], parts: [], isOrdinal: false }));
+    }
+
+    const scaleWords = getScaleWords(language);
+    const ownScaleWords = matchScaleWords(suffix, scaleWords);
+    const rangeScaleWords = matchScaleWords(suffix.replace(RANGE_END, ""), scaleWords);
+    const values = [
+        value,
+        ...listScaledValues(token, value, [...ownScaleWords, ...rangeScaleWords]),
+        ...listCalendarValues(Number(value), suffix, language).map(String),
+    ];
+    const certainScaleWords = ownScaleWords.filter(({ word }) => !isAbbreviation(word));
+    const scaledValues = listScaledValues(token, value, certainScaleWords);
+    return [{ text, values, scaledValues, parts, isOrdinal: ORDINAL_SUFFIX.test(suffix) }];
+}
+
+/** Joins "1億" and "5000万" into one number, if only the scale word of `first` stands between them. */
+function joinCompound(
+    first: ParsedNumber | undefined,
+    gap: string,
+    second: ParsedNumber | undefined,
+    scaleWords: ScaleWord[],
+): ParsedNumber | null {
+    const scaleWord = scaleWords.find(({ word }) => word === gap.trim());
+    if (!first || !second || !scaleWord || scaleWord.multiplier < MIN_COMPOUND_MULTIPLIER) {
+        return null;
+    }
+    // Of "千" and "千万", the longer word applies.
+    const [firstValue = 0, secondValue = 0] = [first, second].map(({ values, scaledValues }) =>
+        Math.max(Number(values[0]), ...scaledValues.map(Number)),
+    );
+    if (secondValue >= scaleWord.multiplier) {
+        return null;
+    }
+    const values = [String(firstValue + secondValue)];
+    const parts = [...first.parts, ...second.parts];
+    return { text: first.text + gap + second.text, values, scaledValues: values, parts, isOrdinal: false };
 }
 
 /** Unicode encodes each set of decimal digits as a run of ten code points from zero. */
@@ -75,20 +130,12 @@ function formatValue(integer: string, fraction = ""): string {
     return integer.replace(/^0+(?=\d)/, "") + (significantFraction ? `.${significantFraction}` : "");
 }
 
-/** Makes "1.5 million" equal to "150万" and to "1,500,000". */
-function listScaledValues(token: string, value: string, suffix: string, scaleWords: ScaleWord[]): number[] {
-    const followingText = suffix.trimStart();
-    const multipliers = scaleWords.filter(({ word }) => startsWithWord(followingText, word));
+/** Makes "1.5 million" equal to "150万" and to "1,500,000". Before a scale word, "1.234" can also be a fraction. */
+function listScaledValues(token: string, value: string, scaleWords: ScaleWord[]): string[] {
     const factors = DECIMAL_NUMBER.test(token) ? [Number(value), Number(token.replace(/\D/, "."))] : [Number(value)];
-    return multipliers.flatMap(({ multiplier }) =>
-        factors.map((factor) => Number((factor * multiplier).toPrecision(SIGNIFICANT_DIGITS))),
+    return scaleWords.flatMap(({ multiplier }) =>
+        factors.map((factor) => String(Number((factor * multiplier).toPrecision(SIGNIFICANT_DIGITS)))),
     );
-}
-
-/** A scale word can have an ending, but the abbreviation "m" is not the start of "months". */
-function startsWithWord(text: string, word: string): boolean {
-    const isAbbreviation = /^[a-z]{1,2}$/.test(word);
-    return text.startsWith(word) && !(isAbbreviation && /\p{L}/u.test(text.charAt(word.length)));
 }
 
 /** Makes "3 p.m." equal to "15:00", and the Buddhist year 2568 equal to 2025. */

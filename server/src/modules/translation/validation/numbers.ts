@@ -33,20 +33,29 @@ export function findChangedNumbers(sourceText: string, translatedText: string, l
     removeSpelledNumbers(missing, translatedText);
     removeSpelledNumbers(added, sourceText);
 
-    // "17:00" for "5 p.m." adds a zero.
-    const hasReplacement = [...added].some(({ values }) => values[0] !== "0");
-    const changed = [...missing].filter((number) => hasReplacement || !canOmit(number, translatedNumbers));
+    const required = [...missing].filter((number) => !canOmit(number, translatedNumbers));
+    // "17:00" for "5 p.m." adds a zero, which replaces nothing.
+    const replacementCount = [...added].filter(({ values }) => values[0] !== "0").length;
+    const changed = replacementCount > required.length ? [...missing] : required;
     return [...new Set(changed.map(({ text }) => text))];
 }
 
 function removePairs(missing: Set<ParsedNumber>, added: Set<ParsedNumber>, isMatch: Matcher): void {
     for (const number of missing) {
-        const partner = [...added].find((candidate) => isMatch(number, candidate));
-        if (partner) {
-            missing.delete(number);
-            added.delete(partner);
+        for (const candidate of added) {
+            if (isMatch(number, candidate) && !hasOtherScale(number, candidate)) {
+                missing.delete(number);
+                added.delete(candidate);
+                break;
+            }
         }
     }
+}
+
+/** Tells "3 billion" from "3 Billionen", and "30 million" from "30万". */
+function hasOtherScale(first: ParsedNumber, second: ParsedNumber): boolean {
+    const haveScaleWords = first.scaledValues.length > 0 && second.scaledValues.length > 0;
+    return haveScaleWords && !first.scaledValues.some((value) => second.scaledValues.includes(value));
 }
 
 /** Matches "1990–95" with "1990–1995", and "the 1990s" with "die 90er". */
@@ -57,8 +66,8 @@ function isAbbreviatedYear(year: ParsedNumber, abbreviation: ParsedNumber): bool
 /** Matches a number of `numbers` with its parts in `others`, such as "9.30" with "9:30". */
 function removeSplitNumbers(numbers: Set<ParsedNumber>, others: Set<ParsedNumber>): void {
     for (const number of numbers) {
-        const partners = number.parts.map((part) => [...others].find(({ values }) => values[0] === part));
-        if (partners.every((partner) => partner !== undefined)) {
+        const partners = number.parts.map((part) => [...others].find(({ values }) => values.includes(part)));
+        if (partners.length > 1 && partners.every((partner) => partner !== undefined)) {
             numbers.delete(number);
             partners.forEach((partner) => others.delete(partner));
         }
@@ -74,8 +83,8 @@ function removeSpelledNumbers(numbers: Set<ParsedNumber>, otherText: string): vo
     }
 }
 
-/** A number need not appear in digits if it is small, or if the translation states it once instead of twice. */
-function canOmit({ values: [value] }: ParsedNumber, translatedNumbers: ParsedNumber[]): boolean {
+/** A number need not appear in digits if it is small or an ordinal, or if the translation states it once instead of twice. */
+function canOmit({ values: [value], isOrdinal }: ParsedNumber, translatedNumbers: ParsedNumber[]): boolean {
     const isSmall = Number.isInteger(Number(value)) && Number(value) <= MAX_SPELLED_VALUE;
-    return isSmall || translatedNumbers.some(({ values }) => values[0] === value);
+    return isSmall || isOrdinal || translatedNumbers.some(({ values }) => values[0] === value);
 }

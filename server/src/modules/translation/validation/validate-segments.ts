@@ -7,6 +7,10 @@ import { hasPlausibleLength } from "./length.js";
 import { findChangedNumbers } from "./numbers.js";
 import { canStayUnchanged } from "./unchanged.js";
 
+const UNTRANSLATED: SectionWarning = { code: "untranslated", values: [] };
+/** In fewer words, other capitals or punctuation can be the whole translation: "Software update", "Software-Update". */
+const MIN_DISGUISED_WORD_COUNT = 4;
+
 /** What the model returned for one segment. */
 export interface SegmentOutput extends TextPair {
     /** The model declared that the segment needs no translation. */
@@ -19,10 +23,12 @@ export function validateSegments(outputs: SegmentOutput[], languages: LanguagePa
     return outputs.map((output, index) => {
         const { sourceText, translatedText } = output;
         if (!hasWord(translatedText) || translatedText === sourceText) {
-            const isAccepted =
-                (output.isUnchanged || translatedText === sourceText) &&
-                canStayUnchanged(sourceText, output.isUnchanged, languages);
-            return { text: sourceText, warnings: isAccepted ? [] : [{ code: "untranslated", values: [] }] };
+            const isIntended = output.isUnchanged || translatedText === sourceText;
+            const isAccepted = isIntended && canStayUnchanged(sourceText, output.isUnchanged, languages);
+            return { text: sourceText, warnings: isAccepted ? [] : [UNTRANSLATED] };
+        }
+        if (isDisguisedCopy(output) && !canStayUnchanged(sourceText, output.isUnchanged, languages)) {
+            return { text: sourceText, warnings: [UNTRANSLATED] };
         }
         return { text: translatedText, warnings: listWarnings(output, misalignedIndexes.has(index), languages) };
     });
@@ -44,6 +50,14 @@ export function listWarningsWithTerms(
 
 function hasWord(text: string): boolean {
     return /[\p{L}\p{N}]/u.test(text);
+}
+
+/** Tells whether a sentence came back with only its capitals, spacing or punctuation changed. */
+function isDisguisedCopy({ sourceText, translatedText }: TextPair): boolean {
+    const [sourceWords = [], translatedWords = []] = [sourceText, translatedText].map(
+        (text) => text.toLowerCase().match(/[\p{L}\p{M}]+/gu) ?? [],
+    );
+    return sourceWords.length >= MIN_DISGUISED_WORD_COUNT && sourceWords.join("") === translatedWords.join("");
 }
 
 function listWarnings(pair: TextPair, isMisaligned: boolean, languages: LanguagePair): SectionWarning[] {
