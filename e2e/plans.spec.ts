@@ -40,7 +40,7 @@ test("check 10: Pro exports a summary as a PDF, and Free sees the upgrade sheet"
     await signIn(secondPage);
     await summarizeNewDocument(secondPage, "Lease");
     await getButton(secondPage, "Export PDF").click();
-    await expect(secondPage.getByRole("dialog").getByText("PDF export comes with Pro and Max")).toBeVisible();
+    await expect(secondPage.getByRole("dialog").getByText("PDF export needs Pro or Max")).toBeVisible();
 });
 
 test("a Free user at 2 of 2 keeps using a counted Document", async ({ page }) => {

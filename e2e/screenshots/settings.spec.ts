@@ -1,4 +1,13 @@
-import { addTextDocument, connectToApi, consumeQuota, fillLibrary, openPlanScreen } from "../support/account";
+import { randomUUID } from "node:crypto";
+
+import {
+    addTextDocument,
+    connectToApi,
+    consumeQuota,
+    fillLibrary,
+    openPlanScreen,
+    waitForUploads,
+} from "../support/account";
 import {
     continueAsGuest,
     createEmail,
@@ -134,6 +143,29 @@ test("quota reached, with the plans not on sale", async ({ page }) => {
     await captureSheet(page, "upgrade-quota", { isMain: true });
     await getButton(page, "Summarize").click();
     await captureScreen(page, "quota-note");
+});
+
+test("upgrade sheet for a Channel that needs more Documents than are left", async ({ page }) => {
+    await signIn(page);
+    const callApi = await connectToApi(page);
+    await consumeQuota(callApi, 1);
+    await fillLibrary(page, ["Lease", "Rules"]);
+    const documents = Object.values(await waitForUploads(callApi, ["Lease", "Rules"]));
+    await callApi("POST", "/channels", {
+        id: randomUUID(),
+        name: "Flat hunt",
+        documentIds: documents.map(({ id }) => id),
+    });
+    await restartApp(page);
+    await openTab(page, "Channels");
+    await page.getByRole("button", { name: /^Flat hunt/ }).click();
+    await getButton(page, "Chat").click();
+    await expect(getText(page, /Needs 2 documents/)).toBeVisible();
+    await captureScreen(page, "quota-note-channel");
+
+    await page.getByRole("textbox", { name: "Ask about these documents" }).fill("How much is the deposit?");
+    await getButton(page, "Send").click();
+    await captureSheet(page, "upgrade-channel");
 });
 
 test("upgrade sheet for export", async ({ page }) => {

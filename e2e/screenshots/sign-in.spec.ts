@@ -78,7 +78,7 @@ test("sign-in page: code step", async ({ page }) => {
     await submitStep(page, "Code", wrongCode);
     await captureFeedback(page, "code-expired", "has expired");
 
-    await getButton(page, "Send a new one").click();
+    await getButton(page, "Send a new code").click();
     await captureFeedback(page, "code-resent", "on its way");
 });
 

@@ -6,7 +6,6 @@ import { useSession, useSessionManager } from "@/context/session-context";
 import { useDialogs } from "@/hooks/use-dialogs";
 import type { LanguageCode } from "@/models/api";
 import { needsChannelUpload } from "@/models/channel";
-import { needsUpload } from "@/models/document";
 import { isUnsent } from "@/models/message";
 import { getOriginalPath } from "@/storage/document-storage";
 import { readScanDraft } from "@/storage/scan-draft-storage";
@@ -24,7 +23,7 @@ async function countLocalDocuments(store: Store): Promise<number> {
 
 function hasPendingChanges(store: Store): boolean {
     return (
-        store.documents.getAll().some(needsUpload) ||
+        store.documents.getAll().some(({ pendingChanges }) => pendingChanges !== null) ||
         store.channels.getAll().some(needsChannelUpload) ||
         store.messages.getAll().some(isUnsent) ||
         store.deletions.getAll().length > 0

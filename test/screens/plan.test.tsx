@@ -98,12 +98,13 @@ describe("Purchase", () => {
         expect(server.getRequests("POST /purchases")).toEqual([]);
     });
 
-    it("points to Restore when the receipt does not reach the server", async () => {
+    it("offers Restore in place of a second purchase when the receipt does not reach the server", async () => {
         await openPlanScreen({ billing: createOpenBilling() });
 
         await pressButton("Upgrade to Pro");
 
         expect(await screen.findByText(/Your purchase went through.*Restore purchases/)).toBeOnTheScreen();
+        expect(screen.queryByRole("button", { name: /Upgrade/ })).toBeNull();
     });
 });
 

@@ -112,7 +112,7 @@ describe("UpgradeSheet", () => {
         ["quota", { plan: "pro", used: 50 }, "You’ve used all 50 documents this month"],
         ["quota", { used: 1 }, "Not enough documents left this month"],
         ["fileSize", {}, "File too large for your plan"],
-        ["export", {}, "PDF export comes with Pro and Max"],
+        ["export", {}, "PDF export needs Pro or Max"],
     ])("for the reason %s and %j is titled %j", async (reason, usage, expectedTitle) => {
         await renderComponent(
             await createPhone({ account: createPlanAccount(usage) }),

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor, within } from "@testing-library/react-nativ
 
 import { editDocument, getOriginalPath } from "@/storage/document-storage";
 import { readPreferences } from "@/storage/preference-storage";
+import { updateScanDraft } from "@/storage/scan-draft-storage";
 
 import { createPlanAccount } from "../account-factories";
 import { addTestDocument, addUploadedDocument } from "../factories";
@@ -124,6 +125,28 @@ describe("Sign out", () => {
         await pressButton("Sign out");
 
         expect(await screen.findByText(/latest changes haven’t reached your account/)).toBeOnTheScreen();
+    });
+
+    it("warns of an unfinished scan", async () => {
+        const phone = await createPhone();
+        await updateScanDraft(phone.store, () => ({ pages: [{ id: "page", width: 1, height: 1, sizeBytes: 1 }] }));
+        renderApp(phone, "/settings");
+
+        await pressButton("Sign out");
+
+        expect(await screen.findByText(/You have an unfinished scan/)).toBeOnTheScreen();
+    });
+
+    it("gives no warning of a Document that another phone is still uploading", async () => {
+        const phone = await createPhone();
+        const { id } = await addUploadedDocument(phone.store);
+        await phone.store.documents.update(id, () => ({ hasFile: false }));
+        await phone.services.files.remove(getOriginalPath(phone.store, id));
+        renderApp(phone, "/settings");
+
+        await pressButton("Sign out");
+
+        expect(await screen.findByText(/They stay in your account/)).toBeOnTheScreen();
     });
 
     it("gives no warning when everything is uploaded", async () => {

@@ -9,15 +9,15 @@ import { CardGroup } from "@/components/ui/CardGroup";
 import type { Account } from "@/models/api";
 import { formatFileSize } from "@/utils/format";
 
-/** The account's plan with its expiry, usage and limits. */
+/** The account's plan with its expiry, usage and limits. It takes focus, for scrolling with a hardware keyboard. */
 export function CurrentPlan({ account }: { account: Account }): ReactNode {
     const { t } = useTranslation();
     const { plan, planExpiresAt, quota, maxFileSizeBytes, canExport } = account;
     return (
         <View className="gap-2">
             <CardGroup>
-                <View className="gap-3 p-4">
-                    <View>
+                <View tabIndex={0} className="gap-3 p-4">
+                    <View className="gap-0.5">
                         <AppText variant="title" role="heading">
                             {t(`plan.titles.${plan}`)}
                         </AppText>

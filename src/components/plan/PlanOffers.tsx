@@ -30,6 +30,8 @@ export function PlanOffers({ label, onUpgraded }: PlanOffersProps): ReactNode {
     const purchase = usePurchase();
     const restore = useRestorePurchases();
     const offers = products.data?.filter(({ plan }) => isUpgrade(plan, account?.plan ?? "free")) ?? [];
+    // The offers stay hidden until Restore has run, so that nobody pays twice.
+    const isUnconfirmed = purchase.data === "unconfirmed";
     const isBlocked = !isOnline || purchase.isPending || restore.isPending;
 
     function purchaseProduct(product: Product): void {
@@ -37,7 +39,14 @@ export function PlanOffers({ label, onUpgraded }: PlanOffersProps): ReactNode {
     }
 
     function restorePurchases(): void {
-        restore.mutate(undefined, { onSuccess: (isRestored) => isRestored && onUpgraded?.() });
+        restore.mutate(undefined, {
+            onSuccess(isRestored) {
+                purchase.reset();
+                if (isRestored) {
+                    onUpgraded?.();
+                }
+            },
+        });
     }
 
     return (
@@ -50,7 +59,8 @@ export function PlanOffers({ label, onUpgraded }: PlanOffersProps): ReactNode {
                     action={{ label: t("common.retry"), onPress: () => void products.refetch() }}
                 />
             )}
-            {offers.length > 0 && (
+            {isUnconfirmed && <Notice tone="warning" message={t("plan.unconfirmed")} />}
+            {offers.length > 0 && !isUnconfirmed && (
                 <CardGroup label={label}>
                     {offers.map((product, index) => {
                         const isBusy = purchase.isPending && purchase.variables.id === product.id;
@@ -69,7 +79,7 @@ export function PlanOffers({ label, onUpgraded }: PlanOffersProps): ReactNode {
             )}
             {account ? (
                 <Button
-                    variant="text"
+                    variant={isUnconfirmed ? "primary" : "text"}
                     label={t("plan.restore")}
                     isBusy={restore.isPending}
                     isDisabled={isBlocked && !restore.isPending}

@@ -1,5 +1,6 @@
 import { t } from "i18next";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { PlanOffers } from "@/components/plan/PlanOffers";
 import { UsageMeter } from "@/components/plan/UsageMeter";
@@ -56,7 +57,11 @@ export function UpgradeSheet({ reason }: { reason: UpgradeReason }): ReactNode {
 
     return (
         <SheetBody title={title}>
-            {reason === "quota" && account && <UsageMeter account={account} />}
+            {reason === "quota" && account && (
+                <View className="pt-1">
+                    <UsageMeter account={account} />
+                </View>
+            )}
             <AppText color="foregroundSecondary">{message}</AppText>
             {canUpgradeHelp && <PlanOffers onUpgraded={sheet?.dismiss} />}
         </SheetBody>

@@ -10,10 +10,10 @@ interface PrivacyTopicProps {
     paragraphs: string[];
 }
 
-/** One headed part of the privacy statement. */
+/** One headed part of the privacy statement. It takes focus, so that a hardware keyboard can scroll the screen. */
 export function PrivacyTopic({ icon, title, paragraphs }: PrivacyTopicProps): ReactNode {
     return (
-        <View className="gap-3 rounded-card bg-surface p-4">
+        <View tabIndex={0} className="gap-3 rounded-card bg-surface p-4">
             <View className="flex-row items-center gap-3">
                 <View className="h-9 w-9 items-center justify-center rounded-chip bg-primary-container">
                     <Icon name={icon} size={20} color="primary" />
