@@ -31,9 +31,10 @@ import { API_URL } from "./support/config";
 import { goOffline, goOnline, restartApp, test } from "./support/phones";
 
 const QUESTION = "How much is the deposit?";
+const LONG_PRESS_MS = 1_000;
 
 async function renameDocument(page, title, newTitle) {
-    await getButton(page, `Actions for ${title}`).click();
+    await getLibraryRow(page, title).click({ delay: LONG_PRESS_MS });
     await getButton(page, "Rename").click();
     await page.getByRole("textbox", { name: "Title" }).fill(newTitle);
     await getButton(page, "Save").click();
@@ -41,7 +42,7 @@ async function renameDocument(page, title, newTitle) {
 }
 
 async function deleteDocument(page, title) {
-    await getButton(page, `Actions for ${title}`).click();
+    await getLibraryRow(page, title).click({ delay: LONG_PRESS_MS });
     await getButton(page, "Delete").click();
     await expect(getText(page, `Delete “${title}”?`)).toBeVisible();
     await getButton(page, "Delete").click();

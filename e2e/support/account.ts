@@ -68,7 +68,7 @@ export async function fillLibrary(page, titles) {
 }
 
 export function getLibraryRow(page, title) {
-    return page.getByRole("button", { name: new RegExp(`^(TXT\\W*)?${title}\\b`) });
+    return page.getByRole("button").filter({ has: page.getByText(title, { exact: true }) });
 }
 
 export async function expectEmptyLibrary(page) {
