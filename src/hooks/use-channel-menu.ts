@@ -20,7 +20,7 @@ export function useChannelMenu(channel: ChannelRecord, onDelete?: () => void): (
         showMenu({
             title: channel.name,
             items: [
-                { icon: "pencil-outline", label: t("channels.rename"), onPress: renameChannel },
+                { icon: "create-outline", label: t("channels.rename"), onPress: renameChannel },
                 {
                     icon: "documents-outline",
                     label: t("channels.editMembers"),

@@ -1,12 +1,13 @@
 import { router } from "expo-router";
 import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { ChannelIcon } from "@/components/channel/ChannelIcon";
 import { MemberRow } from "@/components/channel/MemberRow";
 import { RowDivider } from "@/components/channel/RowDivider";
 import { TooFewMembersNotice } from "@/components/channel/TooFewMembersNotice";
+import { TextAction } from "@/components/chat/TextAction";
 import { Button } from "@/components/controls/Button";
 import { IconButton } from "@/components/controls/IconButton";
 import { QuotaNote } from "@/components/plan/QuotaNote";
@@ -59,16 +60,11 @@ export function ChannelDetail({ channel }: { channel: ChannelRecord }): ReactNod
                     {!canChat && <TooFewMembersNotice channelId={id} />}
                     <View className="flex-row items-center justify-between">
                         <GroupLabel>{t("channels.members")}</GroupLabel>
-                        <Pressable
-                            role="button"
-                            aria-label={t("channels.editMembers")}
+                        <TextAction
+                            label={t("channels.edit")}
+                            spokenLabel={t("channels.editMembers")}
                             onPress={() => openMemberEditor(id)}
-                            className="min-h-11 min-w-11 items-end justify-center active:opacity-60"
-                        >
-                            <AppText variant="bodyStrong" color="primary">
-                                {t("channels.edit")}
-                            </AppText>
-                        </Pressable>
+                        />
                     </View>
                 </View>
                 {members.map((member, index) => (

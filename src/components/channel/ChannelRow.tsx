@@ -31,7 +31,7 @@ export function ChannelRow({ channel }: { channel: ChannelRecord }): ReactNode {
                 >
                     <ChannelIcon />
                     <View className="flex-1 gap-0.5">
-                        <AppText variant="rowTitle" numberOfLines={2}>
+                        <AppText variant="rowTitle" numberOfLines={2} style={{ textAlign: "left" }}>
                             {name}
                         </AppText>
                         <AppText variant="meta" color="foregroundSecondary">

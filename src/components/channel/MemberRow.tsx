@@ -36,7 +36,7 @@ export function MemberRow({ document, isSelected, onPress }: MemberRowProps): Re
         >
             <TypeIcon sourceType={sourceType} />
             <View className="flex-1 gap-0.5">
-                <AppText variant="rowTitle" numberOfLines={2}>
+                <AppText variant="rowTitle" numberOfLines={2} style={{ textAlign: "left" }}>
                     {title}
                 </AppText>
                 <AppText variant="meta" color="foregroundSecondary">

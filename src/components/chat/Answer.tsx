@@ -4,11 +4,12 @@ import { View } from "react-native";
 
 import { AnswerNotes } from "@/components/chat/AnswerNotes";
 import { CitationChip } from "@/components/chat/CitationChip";
-import { IconButton } from "@/components/controls/IconButton";
+import { TextAction } from "@/components/chat/TextAction";
 import { AppText } from "@/components/ui/AppText";
 import { Notice } from "@/components/ui/Notice";
 import { useCopyText } from "@/hooks/use-copy-text";
 import type { ChatScope, MessageRecord } from "@/models/message";
+import { getDirectionStyle, isRightToLeft } from "@/utils/text-direction";
 
 /** A finished answer: its statements with their citations, or the card that says that nothing was found. */
 export function Answer({ answer, kind }: { answer: MessageRecord; kind: ChatScope["kind"] }): ReactNode {
@@ -27,10 +28,10 @@ export function Answer({ answer, kind }: { answer: MessageRecord; kind: ChatScop
         <View className="gap-1">
             {answer.statements.map(({ text, citations }, statementIndex) => (
                 <View key={statementIndex}>
-                    <AppText variant="message" selectable>
+                    <AppText variant="message" selectable style={getDirectionStyle(text)}>
                         {text}
                     </AppText>
-                    <View className="flex-row flex-wrap gap-x-2">
+                    <View className={`flex-wrap gap-x-2 ${isRightToLeft(text) ? "flex-row-reverse" : "flex-row"}`}>
                         {citations.map((citation, citationIndex) => (
                             <CitationChip key={citationIndex} citation={citation} />
                         ))}
@@ -38,11 +39,12 @@ export function Answer({ answer, kind }: { answer: MessageRecord; kind: ChatScop
                 </View>
             ))}
             <AnswerNotes answer={answer} kind={kind} />
-            <View className="-mt-1 -ml-3">
-                <IconButton
+            <View className="-mt-1.5 flex-row">
+                <TextAction
                     icon="copy-outline"
-                    size={18}
-                    label={t("chat.copyAnswer")}
+                    color="foregroundSecondary"
+                    label={t("common.copy")}
+                    spokenLabel={t("chat.copyAnswer")}
                     onPress={() => copyText(answer.text)}
                 />
             </View>

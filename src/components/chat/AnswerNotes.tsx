@@ -32,9 +32,11 @@ export function AnswerNotes({ answer, kind }: { answer: MessageRecord; kind: Cha
     const isPartlySearched = answer.partlySearchedDocumentIds.length > 0;
     // "These documents do not say" already covers members that were all read whole.
     const showsSilentMembers = silentMembers.length > 0 && (!answer.isNotFound || isPartlySearched);
-    const hasUnverifiedCitation = answer.statements.some(({ citations }) =>
-        citations.some((citation) => !citation.isVerified),
-    );
+    const unverifiedCitations = answer.statements
+        .flatMap(({ citations }) => citations)
+        .filter(({ isVerified }) => !isVerified);
+    // The chip of a deleted Document carries no mark for the note to explain.
+    const hasUnverifiedCitation = useMembers(unverifiedCitations.map(({ documentId }) => documentId)).length > 0;
 
     function formatTitles(documents: DocumentRecord[]): string {
         return documents.map(({ title }) => t("chat.quotedTitle", { title })).join(t("chat.titleSeparator"));

@@ -10,6 +10,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Notice } from "@/components/ui/Notice";
 import type { Questions } from "@/hooks/use-questions";
 import type { ChatScope, Turn } from "@/models/message";
+import { getDirectionStyle } from "@/utils/text-direction";
 
 export interface TurnContext {
     kind: ChatScope["kind"];
@@ -76,11 +77,12 @@ function Reply({ turn: { question, answer }, kind, questions, canRetry, isConnec
 
 /** A question and what followed it: an answer, the wait for one, or a failure with Retry. */
 export function TurnRow(props: TurnRowProps): ReactNode {
+    const { text } = props.turn.question;
     return (
         <View className="gap-4 px-4 pt-2 pb-1">
             <View className="max-w-[85%] self-end rounded-[18px] rounded-br-[5px] bg-primary px-3.5 py-2.5">
-                <AppText variant="message" color="onPrimary" selectable>
-                    {props.turn.question.text}
+                <AppText variant="message" color="onPrimary" selectable style={getDirectionStyle(text)}>
+                    {text}
                 </AppText>
             </View>
             <Reply {...props} />

@@ -1,7 +1,8 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
+import { TextAction } from "@/components/chat/TextAction";
 import { AppText } from "@/components/ui/AppText";
 import type { MessageRecord } from "@/models/message";
 import { getErrorCodeMessage } from "@/utils/error-message";
@@ -13,41 +14,30 @@ interface UnsentQuestionActionsProps {
     onDiscard(): void;
 }
 
-const ACTION_CLASS_NAME = "min-h-11 min-w-11 items-end justify-center";
+function describeFailure({ refusalCode }: MessageRecord): string {
+    if (!refusalCode) {
+        return t("chat.notSent");
+    }
+    // A Channel can exceed a quota that is not used up, which the general message would claim.
+    const reason = refusalCode === "quota_exceeded" ? t("chat.quotaExceeded") : getErrorCodeMessage(refusalCode);
+    return t("chat.notSentBecause", { reason });
+}
 
 /** Says why a question was not sent, and offers to send or delete it. */
-export function UnsentQuestionActions({
-    question,
-    canRetry,
-    onRetry,
-    onDiscard,
-}: UnsentQuestionActionsProps): ReactNode {
-    const { t } = useTranslation();
-    const { refusalCode } = question;
+export function UnsentQuestionActions(props: UnsentQuestionActionsProps): ReactNode {
+    const { question, canRetry, onRetry, onDiscard } = props;
     return (
-        <View className="-mt-2 items-end">
-            <AppText role="alert" variant="meta" color="danger" className="max-w-[85%] text-right">
-                {refusalCode
-                    ? t("chat.notSentBecause", { reason: getErrorCodeMessage(refusalCode) })
-                    : t("chat.notSent")}
+        <View className="-mt-4 flex-row flex-wrap items-center justify-end gap-x-4">
+            <AppText
+                role="alert"
+                variant="meta"
+                color="danger"
+                className={`text-right ${question.refusalCode ? "w-full pt-2" : ""}`}
+            >
+                {describeFailure(question)}
             </AppText>
-            <View className="flex-row gap-4">
-                <Pressable role="button" onPress={onDiscard} className={`${ACTION_CLASS_NAME} active:opacity-60`}>
-                    <AppText variant="bodyStrong" color="foregroundSecondary">
-                        {t("common.delete")}
-                    </AppText>
-                </Pressable>
-                <Pressable
-                    role="button"
-                    disabled={!canRetry}
-                    onPress={onRetry}
-                    className={`${ACTION_CLASS_NAME} ${canRetry ? "active:opacity-60" : "opacity-40"}`}
-                >
-                    <AppText variant="bodyStrong" color="primary">
-                        {t("common.retry")}
-                    </AppText>
-                </Pressable>
-            </View>
+            <TextAction label={t("common.delete")} color="foregroundSecondary" onPress={onDiscard} />
+            <TextAction label={t("common.retry")} isDisabled={!canRetry} onPress={onRetry} />
         </View>
     );
 }

@@ -1,0 +1,70 @@
+import { addFile, expect, getButton, getText, goBack, signIn, test } from "./support/app";
+import { askQuestion, createReport, getCitations, getQuestionInput, LEASES } from "./support/chat";
+
+async function openChat(page, file) {
+    await signIn(page);
+    await addFile(page, file);
+    await getButton(page, "Chat").click();
+}
+
+test("check 7: a question that the document does not cover gets no citation", async ({ page }) => {
+    await openChat(page, LEASES[0]);
+
+    await askQuestion(page, "Who won the football championship?");
+
+    await expect(getText(page, "The document does not say.")).toBeVisible();
+    await expect(getCitations(page)).toHaveCount(0);
+});
+
+test("a citation opens its passage deep in a 1,000-page document", async ({ page }) => {
+    const fact = "A colony of spoonbills nested beside the abandoned lighthouse.";
+    await openChat(page, createReport("Coastal survey", 1_000, { 873: fact }));
+    await askQuestion(page, "Where did the spoonbills nest?");
+
+    await page.getByRole("link", { name: "Open the passage in Coastal survey, p. 873" }).click();
+
+    await expect(page).toHaveURL(/\/documents\//);
+    await expect(getText(page, /spoonbills nested beside/)).toBeInViewport();
+});
+
+test("Back from a passage returns to the same message", async ({ page }) => {
+    await openChat(page, LEASES[0]);
+    for (const text of ["How much is the rent?", "When is the deposit returned?", ...Array(5).fill("Notice period?")]) {
+        await askQuestion(page, text);
+    }
+    await expect(getButton(page, "Copy answer").last()).toBeInViewport();
+    const citation = page.getByRole("link", { name: /§ 1\.2/ });
+    await page.mouse.move(195, 300);
+    await expect(async () => {
+        await page.mouse.wheel(0, -200);
+        await expect(citation).toBeInViewport({ ratio: 1, timeout: 500 });
+    }).toPass();
+    const expectedBox = await citation.boundingBox();
+    await citation.click();
+    await expect(page).toHaveURL(/\/documents\//);
+
+    await goBack(page);
+
+    await expect.poll(() => citation.boundingBox()).toEqual(expectedBox);
+});
+
+test("a question that was in flight when the app stopped can be sent with Retry", async ({ page }) => {
+    await openChat(page, LEASES[0]);
+    await page.route("**/threads/*/messages", () => undefined);
+    await askQuestion(page, "How much is the rent?");
+    await page.reload();
+    await page.unrouteAll({ behavior: "ignoreErrors" });
+
+    await getButton(page, "Retry").click();
+
+    await expect(getText(page, /monthly rent is 980 euros/)).toBeVisible();
+});
+
+test("a draft is still in the input after a restart", async ({ page }) => {
+    await openChat(page, LEASES[0]);
+    await getQuestionInput(page).fill("May I keep a");
+
+    await page.reload();
+
+    await expect(getQuestionInput(page)).toHaveValue("May I keep a");
+});
