@@ -1,4 +1,4 @@
-import type { Bbox, Line, Worker } from "tesseract.js";
+import { createWorker, OEM, PSM, type Bbox, type Line, type Worker } from "tesseract.js";
 
 import type { RecognizedPage } from "@/services/extractor/extractor";
 import type { TextRecognizer } from "@/services/intake/text-recognizer";
@@ -11,7 +11,6 @@ const MIN_LINE_CONFIDENCE = 30;
 // copy-tesseract-assets.ts fills this directory. Without all three paths, tesseract.js downloads from a CDN.
 async function startWorker(): Promise<Worker> {
     const directoryUrl = `${window.location.origin}/tesseract`;
-    const { createWorker, OEM, PSM } = await import("tesseract.js");
     const worker = await createWorker(["eng", "deu"], OEM.LSTM_ONLY, {
         workerPath: `${directoryUrl}/worker.min.js`,
         corePath: `${directoryUrl}/tesseract-core-simd-lstm.wasm.js`,

@@ -45,7 +45,6 @@ export function usePageZoom(bounds: ZoomBounds, onSwipe: (pageOffset: number) =>
             view.set(panView(view.get(), { x: changeX, y: changeY }, bounds));
         });
     const swipe = Gesture.Pan()
-        .withTestId("page-swipe")
         .enabled(settledScale === 1)
         .maxPointers(1)
         .runOnJS(true)
@@ -55,7 +54,6 @@ export function usePageZoom(bounds: ZoomBounds, onSwipe: (pageOffset: number) =>
             }
         });
     const doubleTap = Gesture.Tap()
-        .withTestId("page-double-tap")
         .numberOfTaps(2)
         .maxDistance(SWIPE_DISTANCE / 2)
         .runOnJS(true)

@@ -22,7 +22,7 @@ async function limitSize(context: ImageManipulatorContext): Promise<void> {
     image.release();
     const scale = MAX_SIDE_PIXELS / Math.max(width, height);
     if (scale < 1) {
-        context.resize({ width: Math.ceil(width * scale), height: Math.ceil(height * scale) });
+        context.resize({ width: Math.round(width * scale), height: Math.round(height * scale) });
     }
 }
 
