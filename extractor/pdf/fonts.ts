@@ -4,8 +4,8 @@ import type { OperatorList } from "./graphics";
 
 /** Weight words, their abbreviations, URW's "Medi", and the names of TeX's bold fonts. */
 const BOLD_NAME =
-    /bold|black|heavy|demi|medi(?!um)|[-_ ](bd|blk|sb|b)(it|i|cn)?$|^(cm|ec|sf|lm)(bx|b\d|ssbx|sx)|^Lin\w+T[BZ]/i;
-const ITALIC_NAME = /ital|oblique|kursiv|[-_ ](bd|bold)?it?$|^(cm|ec|sf)(ti|mi|sl|bxti|bi)/i;
+    /bold|black|heavy|demi|medi(?!um)|[-_ .](bd|blk|sb|b)(it|i|cn)?$|^(cm|ec|sf|lm)(bx|b\d|ssbx|sx)|^Lin\w+T[BZ]/i;
+const ITALIC_NAME = /ital|oblique|kursiv|[-_ .](bd|bold|b)?it?$|^(cm|ec|sf)(ti|mi|sl|bxti|bi)/i;
 const MONOSPACE_NAME = /mono(?!type)|courier|consol|menlo|typewriter|^(cm|ec|sf|tx)tt/i;
 const SUBSET_PREFIX = /^[A-Z]{6}\+/;
 

@@ -29,7 +29,7 @@ const MAX_RULING_THICKNESS = 3.5;
 /** A segment that deviates less than this many points from an axis is horizontal or vertical. */
 const AXIS_TOLERANCE = 0.6;
 /** Text shading directly follows the fill of its cell, so only this many preceding fills are compared. */
-const ENCLOSING_FILL_WINDOW = 30;
+const FILL_WINDOW = 30;
 const WHITE = "#ffffff";
 
 /** pdf.js's DrawOPS, which it does not export: the coordinate count of moveTo, lineTo, both curves and closePath. */
@@ -82,7 +82,7 @@ export function readGraphics(operators: OperatorList, pageTransform: Matrix): Pa
             }
         }
     });
-    return graphics;
+    return { ...graphics, rulings: [...graphics.rulings, ...fills.flatMap(getEdges)] };
 }
 
 function readSubpaths(path: Float32Array, transform: Matrix): Subpath[] {
@@ -130,25 +130,36 @@ function addFill(graphics: PageGraphics, fills: FilledRectangle[], subpath: Subp
     const bounds = getPointBounds(subpath.points);
     if (getThickness(bounds) <= MAX_RULING_THICKNESS && !subpath.hasCurve) {
         graphics.rulings.push(bounds);
-        return;
-    }
-    if (!isRectilinear(subpath)) {
+    } else if (!isRectilinear(subpath)) {
         graphics.shapes.push(bounds);
-        return;
+    } else if (color !== WHITE) {
+        addRectangle(fills, { ...bounds, color });
     }
-    const hasSameBackground = fills
-        .slice(-ENCLOSING_FILL_WINDOW)
-        .some((fill) => fill.color === color && encloses(fill, bounds));
-    if (color === WHITE || hasSameBackground) {
-        return;
-    }
-    fills.push({ ...bounds, color });
-    graphics.rulings.push(
-        { ...bounds, bottom: bounds.top },
-        { ...bounds, top: bounds.bottom },
-        { ...bounds, right: bounds.left },
-        { ...bounds, left: bounds.right },
+}
+
+/** Adds rectangle to fills, merging it with a fill of its color that it has no visible edge against. */
+function addRectangle(fills: FilledRectangle[], rectangle: FilledRectangle): void {
+    const sameColorFills = fills.slice(-FILL_WINDOW).filter((fill) => fill.color === rectangle.color);
+    const extendedFill = sameColorFills.find(
+        (fill) =>
+            encloses({ ...fill, bottom: Infinity }, rectangle) &&
+            encloses({ ...rectangle, top: -Infinity }, fill) &&
+            rectangle.top <= fill.bottom + AXIS_TOLERANCE,
     );
+    if (extendedFill) {
+        extendedFill.bottom = rectangle.bottom;
+    } else if (!sameColorFills.some((fill) => encloses(fill, rectangle))) {
+        fills.push(rectangle);
+    }
+}
+
+function getEdges({ left, top, right, bottom }: Box): Box[] {
+    return [
+        { left, top, right, bottom: top },
+        { left, top: bottom, right, bottom },
+        { left, top, right: left, bottom },
+        { left: right, top, right, bottom },
+    ];
 }
 
 function encloses(outer: Box, inner: Box): boolean {

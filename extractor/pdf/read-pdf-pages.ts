@@ -1,15 +1,15 @@
 import { AnnotationMode, type PDFDocumentProxy, type PDFPageProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
-import { getDominant } from "../layout/collections";
-import { getHeight, getWidth } from "../layout/geometry";
+import { countCharacters, getDominant } from "../layout/collections";
+import { getArea } from "../layout/geometry";
 import type { LayoutPage, TextSpan } from "../layout/layout-page";
 import { FontRegistry } from "./fonts";
-import { readFormValues } from "./form-values";
+import { type FormAnnotation, readFormValues } from "./form-values";
 import { needsGlyphRepair, repairRuns } from "./glyph-repair";
 import { type PageGraphics, readGraphics } from "./graphics";
 import { findLineSettingSpans, mayContainTable } from "./operator-list-policy";
-import { readTaggedElements } from "./structure-tree";
+import { readTaggedElements, type StructureNode } from "./structure-tree";
 import { isGarbledText } from "./text-quality";
-import { findMainRotation, readTextRuns, type TextRun } from "./text-runs";
+import { findMainRotation, readTextRuns, type TextContent, type TextRun } from "./text-runs";
 import { createTextSpans } from "./text-spans";
 
 export interface PdfPages {
@@ -23,6 +23,13 @@ interface DocumentContext {
     fonts: FontRegistry;
     isTagged: boolean;
     hasForm: boolean;
+}
+
+interface PageSource {
+    page: PDFPageProxy;
+    content: TextContent;
+    tree: StructureNode | null;
+    annotations: FormAnnotation[];
 }
 
 interface PageResult {
@@ -52,10 +59,15 @@ export async function readPdfPages(
         hasForm: "IsAcroFormPresent" in metadata.info && metadata.info.IsAcroFormPresent === true,
     };
     const result: PdfPages = { pages: [], pageNumbersToRecognize: [] };
+    let nextSource = loadPageSource(pdf, 1, context);
     for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
-        const page = await pdf.getPage(pageNumber);
-        const { layoutPage, needsRecognition } = await readPage(page, context);
-        page.cleanup();
+        const source = await nextSource;
+        if (pageNumber < pdf.numPages) {
+            // pdf.js's worker parses the next page while this thread converts the current one.
+            nextSource = loadPageSource(pdf, pageNumber + 1, context);
+        }
+        const [{ layoutPage, needsRecognition }] = await Promise.all([readPage(source, context.fonts), nextSource]);
+        source.page.cleanup();
         result.pages.push(layoutPage);
         if (needsRecognition) {
             result.pageNumbersToRecognize.push(pageNumber);
@@ -65,12 +77,21 @@ export async function readPdfPages(
     return result;
 }
 
-async function readPage(page: PDFPageProxy, { fonts, isTagged, hasForm }: DocumentContext): Promise<PageResult> {
+async function loadPageSource(
+    pdf: PDFDocumentProxy,
+    pageNumber: number,
+    { isTagged, hasForm }: DocumentContext,
+): Promise<PageSource> {
+    const page = await pdf.getPage(pageNumber);
     const [content, tree, annotations] = await Promise.all([
         page.getTextContent({ includeMarkedContent: isTagged, disableNormalization: true }),
         isTagged ? page.getStructTree() : null,
         hasForm ? page.getAnnotations() : [],
     ]);
+    return { page, content, tree, annotations };
+}
+
+async function readPage({ page, content, tree, annotations }: PageSource, fonts: FontRegistry): Promise<PageResult> {
     const textRuns = readTextRuns(content);
     const fontSize = textRuns.length > 0 ? getDominant(textRuns, (run) => run.fontSize) : DEFAULT_FONT_SIZE;
     const runs = [...textRuns, ...readFormValues(annotations, fontSize)];
@@ -108,14 +129,14 @@ function needsOperatorList(runs: TextRun[], spans: TextSpan[], fonts: FontRegist
 }
 
 function hasOnlyStamp(spans: TextSpan[]): boolean {
-    return spans.reduce((count, span) => count + span.text.length, 0) <= MAX_STAMP_CHARACTER_COUNT;
+    return countCharacters(spans) <= MAX_STAMP_CHARACTER_COUNT;
 }
 
 function isImageOnly(page: LayoutPage, { images, shapes }: PageGraphics): boolean {
     if (page.spans.length === 0) {
         return images.length > 0 || shapes.length >= MIN_OUTLINED_GLYPH_COUNT;
     }
-    const imageArea = images.reduce((area, image) => area + getWidth(image) * getHeight(image), 0);
+    const imageArea = images.reduce((area, image) => area + getArea(image), 0);
     return (
         hasOnlyStamp(page.spans) &&
         (imageArea >= page.width * page.height * MIN_SCAN_AREA_SHARE || shapes.length >= MIN_OUTLINED_PAGE_GLYPH_COUNT)

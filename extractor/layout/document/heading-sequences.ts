@@ -3,13 +3,14 @@ import { getLast, splitIntoRuns } from "../collections";
 import { getOverlapX } from "../geometry";
 import { isBold, isSameFontSize } from "../page/font-style";
 import { parseHeadingMarker, parseMarker } from "../text/list-markers";
+import { isUppercase } from "../text/text-patterns";
 
 const MAX_HEADING_LINE_GAP_EM = 0.7;
 const MAX_HEADING_LINE_COUNT = 4;
 const MAX_CHAPTER_NUMBER_GAP_EM = 4;
 const CHAPTER_NUMBER = /^\d{1,2}\.?$/;
 /** A label such as "Chapter 2" or "Article IV", which is a heading even directly above its title. */
-const DIVISION_LABEL = /^\p{L}+ (?:\d{1,3}|[IVXL]+)[.:]?$/u;
+const DIVISION_LABEL = /^\p{Lu}\p{L}{3,} (?:\d{1,2}|[IVXL]+)[.:]?$/u;
 const PART_ENTRY = /^\p{L}+ (?:\d{1,3}|[IVXL]+)\b/u;
 /** This many headings of one size with no text between them are an emphasized list. */
 const MIN_LIST_LENGTH = 3;
@@ -36,7 +37,7 @@ function isUntaggedHeading(block: Block): block is TextBlock {
     return block.kind === "text" && block.role === "heading" && !block.isTagged;
 }
 
-/** Returns whether block is the next line of the heading previous, or the title below a chapter number. */
+/** Returns whether block is the next line of the heading previous, or the title below a chapter's number or label. */
 function continuesHeading(block: Block, previous: Block): boolean {
     if (
         !isUntaggedHeading(block) ||
@@ -55,6 +56,9 @@ function continuesHeading(block: Block, previous: Block): boolean {
             getFontSize(previous.lines) >= fontSize &&
             previous.role === "paragraph"
         );
+    }
+    if (DIVISION_LABEL.test(previousText) && previous.role === "paragraph") {
+        return gapEm <= MAX_CHAPTER_NUMBER_GAP_EM && !isNumbered(block);
     }
     return (
         isUntaggedHeading(previous) &&
@@ -97,9 +101,9 @@ function findFalseHeadings(run: Block[]): Block[] {
         if (!next || next.top < heading.top || isNumbered(heading)) {
             return false;
         }
-        const isKicker = isLarger(next, heading);
-        const isByline =
-            index > 0 && isLarger(headings[0], heading) && !isBold(heading.lines) && !isLarger(heading, next);
+        const isPlain = !isBold(heading.lines) && !isUppercase(heading.lines[0].text);
+        const isKicker = isPlain && isLarger(next, heading);
+        const isByline = isPlain && isLarger(headings[0], heading) && !isLarger(heading, next);
         return isKicker || isByline;
     };
     return [...lists.flat(), ...headings.filter(isSubordinate)];

@@ -1,6 +1,6 @@
 import { type Block, getFontSize, getPlainText, type TextBlock } from "../blocks";
 import { getLast } from "../collections";
-import { hasFontTrait, isBold, isSameFontSize } from "../page/font-style";
+import { getHeadingFontSize, hasFontTrait, isBold, isSameFontSize } from "../page/font-style";
 import { type Line, splitAtWideGaps } from "../page/lines";
 import { getDecimalDepth, isBullet, parseHeadingMarker } from "../text/list-markers";
 import {
@@ -31,14 +31,14 @@ const MIN_SPACE_ABOVE_EM = 0.5;
 const MAX_WORD_GAP_EM = 2;
 const MIN_PROSE_LENGTH = 80;
 const CLAUSE_END = /[,;。，；]["”’)]?$/;
-const ADDRESS_OR_REMARK = /https?:|www\.|@|^[(*“"]/;
+const ADDRESS_OR_REMARK = /https?:|www\.|@|^[(*]|^[“"].*[”"]$/;
 /** The number or label of a heading, which a tab may set apart from its title. */
 const HEADING_LABEL = /^\S{1,5}$|^\S+ \S{1,5}$/;
 
 /** Returns whether block is a heading: a short title whose type or position stands out from the body. */
 export function isHeading(block: TextBlock, context: HeadingContext): boolean {
     const text = getPlainText(block.lines);
-    const sizeRatio = getFontSize(block.lines) / context.body.fontSize;
+    const sizeRatio = getHeadingFontSize(block.lines) / context.body.fontSize;
     if (block.lines.length > MAX_LINE_COUNT.title || text.length > MAX_LENGTH.title || sizeRatio < SIZE_RATIO.min) {
         return false;
     }
@@ -57,7 +57,7 @@ export function isHeading(block: TextBlock, context: HeadingContext): boolean {
         return text.length <= MAX_LENGTH.bold;
     }
     if (sizeRatio >= SIZE_RATIO.large) {
-        return text.length <= MAX_LENGTH.large;
+        return text.length <= MAX_LENGTH.large && !(text.endsWith(":") && countWords(title) > MAX_UNSTYLED_WORD_COUNT);
     }
     return text.length <= MAX_LENGTH.plain && !endsSentence(title) && isPlainHeading(block, context);
 }
@@ -66,11 +66,8 @@ export function isHeading(block: TextBlock, context: HeadingContext): boolean {
 function isPlainHeading(block: TextBlock, { previous, next, body }: HeadingContext): boolean {
     const fontSize = getFontSize(block.lines);
     const spaceAbove = previous && previous.bottom <= block.top ? block.top - previous.bottom : Infinity;
-    if (
-        spaceAbove < fontSize * MIN_SPACE_ABOVE_EM ||
-        next?.kind !== "text" ||
-        getPlainText(next.lines).length < MIN_PROSE_LENGTH
-    ) {
+    const isCode = block.lines[0].font.isMonospace && !body.font.isMonospace;
+    if (spaceAbove < fontSize * MIN_SPACE_ABOVE_EM || isCode || next?.kind !== "text") {
         return false;
     }
     const text = getPlainText(block.lines);
@@ -79,8 +76,11 @@ function isPlainHeading(block: TextBlock, { previous, next, body }: HeadingConte
         block.lines,
         (font) => font !== body.font && font !== next.lines[0].font && !font.isMonospace,
     );
-    if (isUppercase(text) || isOtherFont || (fontSize > body.fontSize && !isSameFontSize(fontSize, body.fontSize))) {
-        return true;
+    const isEmphasized =
+        isUppercase(text) || isOtherFont || (fontSize > body.fontSize && !isSameFontSize(fontSize, body.fontSize));
+    const isAboveProse = getPlainText(next.lines).length >= MIN_PROSE_LENGTH;
+    if (isEmphasized || !isAboveProse) {
+        return isEmphasized && (isAboveProse || label !== undefined);
     }
     if (label !== undefined) {
         const nextLabel = parseHeadingMarker(next.lines[0].text)?.label;
@@ -97,7 +97,7 @@ function isPlainHeading(block: TextBlock, { previous, next, body }: HeadingConte
         spaceAbove < Infinity &&
         spaceAbove >= spaceBelow + fontSize * MIN_SPACE_ABOVE_EM &&
         spaceBelow > 0 &&
-        text.split(" ").length <= MAX_UNSTYLED_WORD_COUNT &&
+        countWords(text) <= MAX_UNSTYLED_WORD_COUNT &&
         !startsLowercase(next.lines[0].text)
     );
 }
@@ -105,7 +105,7 @@ function isPlainHeading(block: TextBlock, { previous, next, body }: HeadingConte
 function isTitleText(title: string): boolean {
     const letterCount = countLetters(title);
     const isSentence =
-        CLAUSE_END.test(title) || (/\.["”’)]?$/.test(title) && title.split(" ").length > MAX_WORD_COUNT_WITH_PERIOD);
+        CLAUSE_END.test(title) || (/\.["”’)]?$/.test(title) && countWords(title) > MAX_WORD_COUNT_WITH_PERIOD);
     return (
         letterCount >= 2 &&
         letterCount >= title.length * MIN_LETTER_SHARE &&
@@ -137,4 +137,8 @@ function isPartOfNeighbor(block: TextBlock, { previous, next }: HeadingContext):
         getPlainText(block.lines).length > MAX_LENGTH.plain &&
         startsLowercase(next.lines[0].text);
     return followsLabel || isUnfinished;
+}
+
+function countWords(text: string): number {
+    return text.split(" ").length;
 }

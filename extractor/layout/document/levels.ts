@@ -1,5 +1,5 @@
-import { type Block, getFontSize, getPlainText, isFloat, type TextBlock } from "../blocks";
-import { isBold, isSameFontSize } from "../page/font-style";
+import { type Block, getPlainText, isFloat, type TextBlock } from "../blocks";
+import { getHeadingFontSize, isBold, isSameFontSize } from "../page/font-style";
 import { getDecimalDepth, getLabelStyle, isBullet, parseHeadingMarker, parseMarker } from "../text/list-markers";
 import { isUppercase } from "../text/text-patterns";
 
@@ -86,7 +86,7 @@ function findSiblingList(openLists: OpenList[], item: OpenList, tolerance: numbe
 function getHeadingStyle({ lines }: TextBlock): HeadingStyle {
     const text = getPlainText(lines);
     return {
-        fontSize: getFontSize(lines),
+        fontSize: getHeadingFontSize(lines),
         decimalDepth: getDecimalDepth(parseHeadingMarker(text)?.label ?? ""),
         emphasis: (isUppercase(text) ? 2 : 0) + (isBold(lines) ? 1 : 0),
     };

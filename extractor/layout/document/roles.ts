@@ -1,5 +1,5 @@
-import { type Block, getFontSize, getPlainText, type TextBlock, type TextRole } from "../blocks";
-import { getLast } from "../collections";
+import { type Block, createTextBlock, getFontSize, getPlainText, type TextBlock, type TextRole } from "../blocks";
+import { getLast, splitIntoRuns } from "../collections";
 import { getOverlapX } from "../geometry";
 import { isContentsEntry } from "../page/contents-entries";
 import { isSameFontSize } from "../page/font-style";
@@ -14,6 +14,8 @@ const MAX_NOTE_FONT_SIZE_RATIO = 0.93;
 const NOTE_LABEL = /^(?:\d{1,3}|[*†‡∗])[.)]? ?\D/;
 /** A sentence such as "Table 2 shows" starts like a caption but continues with a lowercase word. */
 const REFERENCE_TO_FIGURE = /^\S+ [\d.]*\d[a-z]?,? \p{Ll}/u;
+const MAX_CAPTION_LINE_GAP_EM = 0.5;
+const WORD = /\p{L}{3}|\p{Lo}/u;
 
 /** Assigns the role of each paragraph among the blocks of one page. */
 export function assignRoles(blocks: Block[], documentBody: BodyStyle): Block[] {
@@ -26,12 +28,12 @@ export function assignRoles(blocks: Block[], documentBody: BodyStyle): Block[] {
         const role = notes.has(block) ? "note" : findRole(block, blocks[index - 1], blocks[index + 1], body);
         return { ...block, role };
     });
-    return refineHeadings(classified);
+    return mergeSymbolBlocks(refineHeadings(classified));
 }
 
 function findRole(block: TextBlock, previous: Block | undefined, next: Block | undefined, body: BodyStyle): TextRole {
     const { text } = block.lines[0];
-    if (startsCaption(text) && !REFERENCE_TO_FIGURE.test(text)) {
+    if (isCaption(block) || continuesCaption(block, previous)) {
         return "caption";
     }
     if (isContentsEntry(getLast(block.lines))) {
@@ -41,6 +43,37 @@ function findRole(block: TextBlock, previous: Block | undefined, next: Block | u
         return "heading";
     }
     return parseMarker(text) ? "list" : "paragraph";
+}
+
+function isCaption({ lines: [{ text }] }: TextBlock): boolean {
+    return startsCaption(text) && !REFERENCE_TO_FIGURE.test(text);
+}
+
+function continuesCaption({ lines: [line] }: TextBlock, previous: Block | undefined): boolean {
+    if (previous?.kind !== "text" || previous.lines.length > 1 || !isCaption(previous)) {
+        return false;
+    }
+    const gapEm = (line.top - previous.bottom) / line.fontSize;
+    return Math.abs(gapEm) <= MAX_CAPTION_LINE_GAP_EM && isSameFontSize(line.fontSize, previous.lines[0].fontSize);
+}
+
+/** Merges consecutive blocks without words, which are the pieces of one formula or the labels of one drawing. */
+function mergeSymbolBlocks(blocks: Block[]): Block[] {
+    const isSymbols = (block: Block): block is TextBlock =>
+        block.kind === "text" &&
+        block.role === "paragraph" &&
+        !block.isTagged &&
+        !block.lines.some((line) => WORD.test(line.text));
+    return splitIntoRuns(blocks, (block, [first]) => !isSymbols(block) || !isSymbols(first)).map((run) => {
+        const [first] = run;
+        return run.length > 1 && run.every(isSymbols)
+            ? createTextBlock(
+                  run.flatMap((block) => block.lines),
+                  "paragraph",
+                  first.pageNumber,
+              )
+            : first;
+    });
 }
 
 /** Returns the footnotes: labelled small text that has only larger text above it and none below, and its continuations. */

@@ -7,7 +7,6 @@ import { groupIntoLines, type Line } from "./lines";
 
 interface Side {
     lines: Line[];
-    hasBlock: boolean;
     /** The number of lines that hold a long run of words. */
     proseCount: number;
 }
@@ -25,16 +24,21 @@ const MAX_BASELINE_OFFSET_EM = 0.15;
 const MIN_ALIGNED_LINE_SHARE = 0.75;
 /** Two sides without prose, such as two charts, are columns from this many lines each. */
 const MIN_LABEL_COLUMN_LINE_COUNT = 5;
+const MIN_FRAGMENT_COUNT = 3;
 
 /** Returns whether the items on both sides of a gutter are read one side after the other, and not row by row. */
 export function areTextColumns(leftItems: PageItem[], rightItems: PageItem[]): boolean {
-    const sides = [describeSide(leftItems), describeSide(rightItems)];
-    if (getOverlapY(getBounds(leftItems), getBounds(rightItems)) <= 0 || sides.some(isLabelColumn)) {
+    const itemsBySide = [leftItems, rightItems];
+    if (getOverlapY(getBounds(leftItems), getBounds(rightItems)) <= 0 || itemsBySide.some(isLabelColumn)) {
         return false;
     }
-    if (sides.some((side) => side.hasBlock)) {
+    if (itemsBySide.some((items) => !items.every(isLine))) {
         return true;
     }
+    if (leftItems.length + rightItems.length < MIN_FRAGMENT_COUNT) {
+        return false;
+    }
+    const sides = itemsBySide.map(describeSide);
     const [shorter, longer] = sides.sort((first, second) => first.lines.length - second.lines.length);
     const lineCount = shorter.lines.length;
     const changeCount = countSideChanges(leftItems, rightItems);
@@ -57,9 +61,8 @@ function fillsItsWidth({ lines }: Side): boolean {
 }
 
 function describeSide(items: PageItem[]): Side {
-    const fragments = items.filter(isLine);
-    const lines = groupIntoLines(fragments);
-    return { lines, hasBlock: fragments.length < items.length, proseCount: countMatches(lines, isProseLine) };
+    const lines = groupIntoLines(items.filter(isLine));
+    return { lines, proseCount: countMatches(lines, isProseLine) };
 }
 
 function isProseLine(line: Line): boolean {
@@ -75,9 +78,9 @@ function isProse(side: Side): boolean {
     return side.proseCount >= side.lines.length * MIN_PROSE_LINE_SHARE;
 }
 
-/** Returns whether side holds only the markers, equation numbers or page numbers of the lines beside it. */
-function isLabelColumn(side: Side): boolean {
-    return !side.hasBlock && side.lines.every((line) => isMarkerOnly(line.text) || isPageNumber(line.text));
+/** Returns whether items are only the markers, equation numbers or page numbers of the lines beside them. */
+function isLabelColumn(items: PageItem[]): boolean {
+    return items.every((item) => isLine(item) && (isMarkerOnly(item.text) || isPageNumber(item.text)));
 }
 
 function sharesBaseline(first: Line, second: Line): boolean {

@@ -1,6 +1,6 @@
 import { isLine, type PageItem } from "../blocks";
 import { getLast, getMedian, groupBy, splitIntoRuns } from "../collections";
-import { type Box, getBounds, getCenterX, getCenterY, getArea } from "../geometry";
+import { getBounds, getCenterX, getCenterY, getArea } from "../geometry";
 import { areTextColumns } from "./column-test";
 import { isSameLine } from "./lines";
 
@@ -20,6 +20,9 @@ const MAX_GUTTER_CANDIDATE_COUNT = 30;
 const MAX_TESTED_GUTTER_COUNT = 20;
 /** An empty band of this height across all columns can end them. */
 const MIN_BAND_GAP_EM = 0.9;
+const MIN_GUTTER_ITEM_COUNT = 2;
+/** Left edges within this many points are one candidate. */
+const EDGE_RESOLUTION = 2;
 
 /** Splits items into single-column regions in reading order, by recursive cuts along gutters. */
 export function splitIntoRegions(items: PageItem[]): PageItem[][] {
@@ -57,12 +60,12 @@ function findGutters(items: PageItem[], fontSize: number): Gutter[] {
     const edges = [
         ...groupBy(
             items.filter((item) => item.left > minLeft),
-            (item) => Math.round(item.left / 2),
+            (item) => Math.round(item.left / EDGE_RESOLUTION),
         ).values(),
     ]
         .map((group) => ({
             x: getBounds(group).left,
-            weight: group.reduce((sum, item) => sum + getArea(item), 0),
+            weight: getTotalArea(group),
         }))
         .sort((first, second) => second.weight - first.weight)
         .slice(0, MAX_GUTTER_CANDIDATE_COUNT);
@@ -75,17 +78,29 @@ function findGutters(items: PageItem[], fontSize: number): Gutter[] {
     return gutters.slice(0, MAX_TESTED_GUTTER_COUNT);
 }
 
+/** Returns the stretches of the channel from left to right that no item blocks and that have items on both sides. */
 function findGuttersAt(sortedItems: PageItem[], left: number, right: number): Gutter[] {
-    const isBlocking = (item: Box): boolean => item.left < right && item.right > left;
-    const runs = splitIntoRuns(sortedItems, (item, run) => isBlocking(item) || isBlocking(run[0]));
-    return runs.flatMap((run, index) => {
-        const blockers = [runs[index - 1]?.[0], runs[index + 1]?.[0]].filter((item) => item !== undefined);
-        const items = run.filter((item) => !blockers.some((blocker) => isSameLine(item, blocker)));
-        const support = Math.min(
-            ...splitAtX(items, left).map((side) => side.reduce((sum, item) => sum + getArea(item), 0)),
-        );
-        return support > 0 ? [{ x: left, items, support }] : [];
-    });
+    const gutters: Gutter[] = [];
+    let start = 0;
+    for (let end = 0; end <= sortedItems.length; end++) {
+        const blocker = sortedItems.at(end);
+        if (blocker && (blocker.left >= right || blocker.right <= left)) {
+            continue;
+        }
+        if (end - start >= MIN_GUTTER_ITEM_COUNT) {
+            const blockers = [sortedItems[start - 1], blocker].filter((item) => item !== undefined);
+            const items = sortedItems
+                .slice(start, end)
+                .filter((item) => !blockers.some((other) => isSameLine(item, other)));
+            gutters.push({ x: left, items, support: Math.min(...splitAtX(items, left).map(getTotalArea)) });
+        }
+        start = end + 1;
+    }
+    return gutters.filter((gutter) => gutter.support > 0);
+}
+
+function getTotalArea(items: PageItem[]): number {
+    return items.reduce((sum, item) => sum + getArea(item), 0);
 }
 
 /** Cuts items at each empty band where the source also finishes everything above it first. */

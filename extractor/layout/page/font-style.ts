@@ -1,4 +1,6 @@
+import { getFontSize } from "../blocks";
 import type { Font } from "../layout-page";
+import { isUppercase } from "../text/text-patterns";
 import type { Line } from "./lines";
 
 /** Font sizes that differ by less than this fraction are the same size. */
@@ -26,4 +28,14 @@ export function hasFontTrait(lines: readonly Line[], hasTrait: (font: Font) => b
 /** Returns whether nearly all words of lines are bold. */
 export function isBold(lines: readonly Line[]): boolean {
     return hasFontTrait(lines, (font) => font.isBold);
+}
+
+/** Returns the font size of a heading's lines; small capitals count at the size of their initials. */
+export function getHeadingFontSize(lines: readonly Line[]): number {
+    const { spans, text } = lines[0];
+    const fontSize = getFontSize(lines);
+    const initialSizes = isUppercase(text)
+        ? spans.filter((span) => LETTER.test(span.text)).map((span) => span.fontSize)
+        : [];
+    return Math.max(fontSize, ...initialSizes);
 }

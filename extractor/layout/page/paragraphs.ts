@@ -23,6 +23,9 @@ const EDGE_WINDOW_LINE_COUNT = 3;
 const MAX_CENTERING_OFFSET_EM = 0.5;
 const MIN_WRAPPED_LINE_WIDTH_EM = 10;
 const CONJUNCTION_END = /[;,] (?:and|or|und|oder|et|ou|y|o)$/;
+const MIN_LINE_PITCH_EM = 0.9;
+/** Below the median, because the samples include the wider gaps after headings. */
+const USUAL_PITCH_QUANTILE = 0.35;
 
 /** Splits the lines of one column into paragraphs, headings and list items. */
 export function splitIntoParagraphs(lines: Line[]): Line[][] {
@@ -44,6 +47,7 @@ export function splitIntoParagraphs(lines: Line[]): Line[][] {
         return (
             isContentsEntry(previous) ||
             leavesListItem(line, paragraph, isPreviousShort) ||
+            isHardBreak(line, paragraph) ||
             startsItem(line, paragraph, isPreviousShort) ||
             changesStyle(line, paragraph, isPreviousShort, continuesSentence) ||
             (!continuesSentence &&
@@ -71,7 +75,7 @@ function measureLinePitches(lines: Line[]): (fontSize: number) => number {
             (startsLowercase(line.text) || !endsSentence(previous.text));
         return isWrapped &&
             isSameFontSize(line.fontSize, previous.fontSize) &&
-            pitchEm > 0.9 &&
+            pitchEm > MIN_LINE_PITCH_EM &&
             pitchEm <= MAX_LINE_PITCH_EM
             ? [{ fontSize: line.fontSize, pitchEm }]
             : [];
@@ -85,7 +89,9 @@ function measureLinePitches(lines: Line[]): (fontSize: number) => number {
             pitches.set(
                 fontSize,
                 fontSize *
-                    (pitchesEm.length >= MIN_PITCH_SAMPLE_COUNT ? getQuantile(pitchesEm, 0.35) : DEFAULT_LINE_PITCH_EM),
+                    (pitchesEm.length >= MIN_PITCH_SAMPLE_COUNT
+                        ? getQuantile(pitchesEm, USUAL_PITCH_QUANTILE)
+                        : DEFAULT_LINE_PITCH_EM),
             );
         }
         return pitches.get(fontSize) ?? 0;
@@ -113,7 +119,7 @@ function startsItem(line: Line, paragraph: Line[], isPreviousShort: boolean): bo
         followsItem ||
         hasTabAfterLabel(line, label) ||
         (isOutdented && paragraph.length > 1) ||
-        (isSibling && line.left <= previous.left + 1)
+        (isSibling && line.left <= previous.left + line.fontSize * MIN_INDENT_EM)
     );
 }
 
@@ -171,4 +177,15 @@ function leavesListItem(line: Line, [first, second]: Line[], isPreviousShort: bo
     const isHanging = second !== undefined && second.left > first.left + indent;
     const isOutside = isHanging ? line.left < first.left + indent : isPreviousShort && line.left < first.left - indent;
     return isOutside && parseMarker(first.text) !== undefined;
+}
+
+/** Returns whether a paragraph's only line is less than half as long as line, which no wrapping explains. */
+function isHardBreak(line: Line, [first, second]: Line[]): boolean {
+    const isLeftAligned = Math.abs(first.left - line.left) < line.fontSize * MIN_INDENT_EM;
+    return (
+        second === undefined &&
+        isLeftAligned &&
+        getWidth(first) < getWidth(line) / 2 &&
+        hasRoomForFirstWord(first, line, line.right)
+    );
 }

@@ -12,6 +12,7 @@ import { groupIntoRows, holdsSeveralRows, mergeTableLines, type TableLine } from
 /** Rulings separate all rows when there are at least this many bands and few of them hold several records. */
 const MIN_RULED_BAND_COUNT = 4;
 const MAX_HEADER_LINE_COUNT = 3;
+const MAX_UNDERLINE_OFFSET_EM = 0.2;
 
 /** Builds a table whose columns are white space between the text of lines; rowRulings may separate its rows. */
 export function buildAlignedTable(lines: Line[], rowRulings: readonly Ruling[]): Table {
@@ -31,7 +32,11 @@ export function buildAlignedTable(lines: Line[], rowRulings: readonly Ruling[]):
         return { line, cells };
     });
     const bands = splitIntoRuns(tableLines, ({ line }, band) =>
-        rowRulings.some(({ position }) => position > getCenterY(getLast(band).line) && position < getCenterY(line)),
+        rowRulings.some(
+            ({ position }) =>
+                position > getLast(band).line.baseline + line.fontSize * MAX_UNDERLINE_OFFSET_EM &&
+                position < getCenterY(line),
+        ),
     );
     const isFullyRuled = bands.length >= MIN_RULED_BAND_COUNT;
     const rows = bands.flatMap((band, index) => {

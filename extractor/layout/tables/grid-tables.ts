@@ -26,6 +26,7 @@ const MIN_SPLIT_BAND_SHARE = 0.6;
 /** The labels of a chart overlap its lines; the text of a table does not. */
 const MAX_STRUCK_SPAN_SHARE = 0.12;
 const MIN_SINGLE_COLUMN_ROW_COUNT = 4;
+const MAX_SINGLE_COLUMN_LINE_COUNT = 3;
 
 /** Builds the table that the connected rulings draw around spans, or returns undefined if they draw something else. */
 export function buildGridTable(rulings: RulingSet, spans: TextSpan[]): Table | undefined {
@@ -48,10 +49,18 @@ export function buildGridTable(rulings: RulingSet, spans: TextSpan[]): Table | u
     const table = createTable(buildRows(bands, grid), { bounds, columnEdges });
     const columnCount = table.rows[0].length;
     const isTable =
-        table.rows.length >= (columnCount > 1 ? 2 : MIN_SINGLE_COLUMN_ROW_COUNT) &&
+        (columnCount > 1 ? table.rows.length > 1 : isSingleColumnTable(table)) &&
         columnCount >= (columnEdges.length - 1) * MIN_FILLED_COLUMN_SHARE &&
         getFilledShare(table) >= MIN_FILLED_CELL_SHARE;
     return isTable ? table : undefined;
+}
+
+/** Returns whether a box with dividers holds short entries, and not the paragraphs of a sidebar or the lines of a form. */
+function isSingleColumnTable({ rows }: Table): boolean {
+    return (
+        rows.length >= MIN_SINGLE_COLUMN_ROW_COUNT &&
+        rows.every(([cell]) => cell.length <= MAX_SINGLE_COLUMN_LINE_COUNT)
+    );
 }
 
 /** Adds the edges that white space forms within a ruled column in most bands. */

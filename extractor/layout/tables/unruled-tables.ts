@@ -1,7 +1,7 @@
 import type { PageItem, Table } from "../blocks";
 import { getMedian, getShare } from "../collections";
 import { getBounds, getOverlapX, getWidth } from "../geometry";
-import { type Line, splitAtWideGaps } from "../page/lines";
+import type { Line } from "../page/lines";
 import { isMarkerOnly } from "../text/list-markers";
 import { isNumericValue, startsCaption } from "../text/text-patterns";
 import { buildAlignedTable, splitIntoCellFragments } from "./aligned-tables";
@@ -21,7 +21,10 @@ const MIN_ROW_PADDING_EM = 0.15;
 
 /** Replaces each run of lines whose gaps align as columns by a table. */
 export function findUnruledTables(lines: Line[], horizontals: readonly Ruling[]): PageItem[] {
-    const rows = lines.map((line) => (isListItem(line) ? [line] : splitIntoCellFragments(line)));
+    const rows = lines.map((line) => {
+        const fragments = splitIntoCellFragments(line);
+        return isListItem(fragments) ? [line] : fragments;
+    });
     const buildTable = (start: number, end: number): Table | undefined => {
         const tableLines = lines.slice(start, end);
         const table = buildAlignedTable(tableLines, findRowRulings(tableLines, horizontals));
@@ -41,7 +44,7 @@ export function findUnruledTables(lines: Line[], horizontals: readonly Ruling[])
             items[items.length - 1] = withHeader;
             continue;
         }
-        const table = buildTable(start, end);
+        const table = end - start > 1 ? buildTable(start, end) : undefined;
         items.push(...(table ? [table] : lines.slice(start, end)));
     }
     return items;
@@ -101,8 +104,7 @@ function findRowRulings(lines: Line[], horizontals: readonly Ruling[]): Ruling[]
     );
 }
 
-/** Returns whether the only wide gap of line is the tab after its marker. */
-function isListItem(line: Line): boolean {
-    const fragments = splitAtWideGaps(line);
+/** Returns whether the only gap between the fragments of a line is the tab after its marker. */
+function isListItem(fragments: Line[]): boolean {
     return fragments.length === 2 && isMarkerOnly(fragments[0].text) && !isNumericValue(fragments[1].text);
 }

@@ -21,6 +21,7 @@ const MAX_WORD_LENGTH = 40;
 /** Fonts draw the Thai vowel sara am as two glyphs, with any tone mark between them. */
 const DECOMPOSED_SARA_AM = /\u0e4d([\u0e48-\u0e4b]?)\u0e32/g;
 const MIN_HYPHENATED_LINE_SHARE = 0.04;
+const SPACED_LEADER = /\.(?: \.){4,}/g;
 
 /** Collects the words of lineTexts, without the halves of words that a line end divides. */
 export function collectVocabulary(lineTexts: readonly string[]): Vocabulary {
@@ -47,6 +48,7 @@ export function joinLines(lineTexts: readonly string[], vocabulary: Vocabulary):
         )
         .join("")
         .replaceAll(SOFT_HYPHEN, "")
+        .replace(SPACED_LEADER, (leader) => leader.replaceAll(" ", ""))
         .replace(DECOMPOSED_SARA_AM, "$1\u0e33");
     return restoreMirroredParentheses(joined);
 }

@@ -16,7 +16,8 @@ const SPACED_LABELS = [
     "[*–—-]",
     "(?:\\d{1,2}|[A-Z])(?:\\.\\d{1,2}){1,5}\\.?",
     `\\(${ORDINAL}\\)`,
-    `${ORDINAL}[.)]`,
+    // The lookahead excludes abbreviations and initials such as "z. B.".
+    `${ORDINAL}[.)](?! \\p{L}\\.(?: |$))`,
     "\\[\\d{1,3}\\]",
     "§ ?\\d{1,4}[a-z]?\\.?(?= \\p{Lu})",
 ];
