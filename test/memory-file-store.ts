@@ -1,4 +1,4 @@
-import { StorageError } from "@/models/errors";
+import { NetworkError, StorageError } from "@/models/errors";
 
 /** A FileStore in memory. `externalFiles` holds what `importFile` can read; `isFull` makes writes fail. */
 export function createMemoryFileStore() {
@@ -43,7 +43,11 @@ export function createMemoryFileStore() {
         },
         remove: async (path) => listFiles(path).forEach((key) => buffersByPath.delete(key)),
         async upload(path, url, headers) {
-            const response = await fetch(new Request(url, { method: "PUT", headers, body: read(path) }));
+            const response = await fetch(new Request(url, { method: "PUT", headers, body: read(path) })).catch(
+                (error) => {
+                    throw new NetworkError(`No response: PUT ${url}`, { cause: error });
+                },
+            );
             return { status: response.status, body: await response.text() };
         },
     };

@@ -19,3 +19,8 @@ jest.mock("expo-crypto", () => ({
     ...jest.requireActual("expo-crypto"),
     randomUUID: () => require("node:crypto").randomUUID(),
 }));
+// expo-router's testing library substitutes this mock, which lacks the hook.
+jest.mock("react-native-reanimated/mock", () => ({
+    ...jest.requireActual("react-native-reanimated/mock"),
+    useReducedMotion: () => true,
+}));

@@ -26,9 +26,16 @@ async function fetchWithTimeout(request: Request): Promise<Response> {
 export function parseApiError(status: number, body: string): ApiError {
     try {
         const { code, message } = JSON.parse(body) as components["schemas"]["ApiError"];
+        if (typeof code !== "string") {
+            throw new Error("Field code is missing");
+        }
         return new ApiError(status, code, message);
     } catch (error) {
-        return new ApiError(503, "service_unavailable", `Response with status=${status} is not JSON: ${String(error)}`);
+        return new ApiError(
+            503,
+            "service_unavailable",
+            `Response with status=${status} is not an API error: ${String(error)}`,
+        );
     }
 }
 

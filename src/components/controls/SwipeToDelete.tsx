@@ -1,4 +1,4 @@
-import { useRef, type PropsWithChildren, type ReactNode } from "react";
+import { useRef, useState, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -10,11 +10,15 @@ import { Icon } from "@/components/ui/Icon";
 export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDelete(): void }>): ReactNode {
     const { t } = useTranslation();
     const swipeableRef = useRef<SwipeableMethods>(null);
+    // While the row is dragged it takes no touches, so that lifting the finger does not count as a tap.
+    const [isDragging, setIsDragging] = useState(false);
     return (
         <Swipeable
             ref={swipeableRef}
             overshootRight={false}
             rightThreshold={64}
+            onSwipeableOpenStartDrag={() => setIsDragging(true)}
+            onSwipeableWillClose={() => setIsDragging(false)}
             onSwipeableOpen={() => {
                 swipeableRef.current?.close();
                 onDelete();
@@ -28,7 +32,7 @@ export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDele
                 </View>
             )}
         >
-            {children}
+            <View style={{ pointerEvents: isDragging ? "none" : "auto" }}>{children}</View>
         </Swipeable>
     );
 }
