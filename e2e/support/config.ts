@@ -22,9 +22,9 @@ const webServers = [
         url: `${API_URL}/health`,
     },
     {
-        command: "tsx e2e/support/serve-preview.ts",
-        cwd: PROJECT_DIRECTORY,
-        env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_PORT: String(API_PORT), PREVIEW_PORT: String(PREVIEW_PORT) },
+        command: `expo export --platform web --output-dir dist && sirv dist --single --quiet --port ${PREVIEW_PORT}`,
+        cwd: path.join(PROJECT_DIRECTORY, "dev"),
+        env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_PORT: String(API_PORT) },
         url: PREVIEW_URL,
         timeout: 600_000,
     },

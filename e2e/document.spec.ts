@@ -1,0 +1,44 @@
+import { addFile, continueAsGuest, expect, getButton, getSamplePath, getText, goBack, test } from "./support/app";
+import { createLongContract } from "./support/documents";
+
+async function findText(page, query) {
+    await getButton(page, "Find").click();
+    await page.getByRole("textbox", { name: "Find in text" }).fill(query);
+}
+
+test("Find scrolls to a match deep in a long Document", async ({ page }) => {
+    await continueAsGuest(page);
+    await addFile(page, createLongContract("Long lease", 3000));
+
+    await findText(page, "CLAUSE 2871 ");
+
+    await expect(page.getByTestId("highlight")).toBeInViewport();
+});
+
+test("a Document reopens where it was left", async ({ page }) => {
+    await continueAsGuest(page);
+    await addFile(page, createLongContract("Long lease", 300));
+    await findText(page, "Clause 200 ");
+    await expect(page.getByTestId("highlight")).toBeInViewport();
+    await page.waitForFunction(() =>
+        Object.entries(localStorage).some(
+            ([key, json]) => key.includes("reading-positions") && JSON.parse(json).order > 190,
+        ),
+    );
+    await getButton(page, "Close").click();
+    await goBack(page);
+
+    await page.getByRole("button", { name: /Long lease/ }).click();
+
+    await expect(getText(page, "Clause 200 concerns")).toBeInViewport();
+});
+
+test("the outline jumps to a heading", async ({ page }) => {
+    await continueAsGuest(page);
+    await addFile(page, getSamplePath("residential-lease.pdf"));
+
+    await getButton(page, "Outline").click();
+    await page.getByRole("button", { name: /Pets and smoking/ }).click();
+
+    await expect(page.getByRole("heading", { name: "6. Pets and smoking" })).toBeInViewport();
+});
