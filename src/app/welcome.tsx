@@ -22,14 +22,14 @@ export default function WelcomeScreen(): ReactNode {
     const continueAsGuest = useMutation({ mutationFn: () => manager.continueAsGuest() });
     return (
         <Screen>
-            <ScrollView contentContainerStyle={{ flexGrow: 1, gap: 20, paddingHorizontal: 24, paddingVertical: 16 }}>
+            <ScrollView contentContainerStyle={{ flexGrow: 1, gap: 20, padding: 16 }}>
                 <View className="flex-row items-center gap-2">
                     <Icon name="leaf" size={24} color="primary" />
                     <AppText variant="subtitle" color="primary">
                         {t("common.appName")}
                     </AppText>
                 </View>
-                <View className="grow justify-center gap-6">
+                <View className="grow justify-center gap-6 px-1">
                     <WelcomeIllustration />
                     <AppText variant="display" role="heading" maxFontSizeMultiplier={1.4}>
                         {t("welcome.headline")}

@@ -73,7 +73,7 @@ export function useDocumentMenu(document: DocumentRecord): () => void {
             title: document.title,
             items: [
                 { icon: "text-outline", label: t("viewer.textSize"), onPress: openTextSizeSheet },
-                { icon: "pencil-outline", label: t("document.rename"), onPress: renameDocument },
+                { icon: "create-outline", label: t("document.rename"), onPress: renameDocument },
                 { icon: "globe-outline", label: t("document.changeLanguage"), onPress: correctLanguage },
                 { icon: "open-outline", label: t("document.openOriginal"), onPress: shareOriginal.mutate },
                 {

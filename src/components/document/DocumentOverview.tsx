@@ -44,7 +44,7 @@ export function DocumentOverview({ document }: { document: DocumentRecord }): Re
                     <AppText variant="subtitle" style={{ textAlign: "left" }}>
                         {title}
                         {"\u00a0"}
-                        <Icon name="pencil" size={15} />
+                        <Icon name="create-outline" size={17} />
                     </AppText>
                     <AppText variant="meta" color="foregroundSecondary">
                         {metadata}

@@ -16,6 +16,8 @@ export interface LanguageListProps {
     /** Listed first. */
     suggestedCodes: LanguageCode[];
     onSelect(code: LanguageCode): void;
+    /** Scrolls with the list, and is hidden during a search. */
+    header?: ReactNode;
 }
 
 function LanguageRow({
@@ -52,7 +54,7 @@ function LanguageRow({
 }
 
 /** All target languages, searchable by their interface, English and native names. */
-export function LanguageList({ selectedCode, suggestedCodes, onSelect }: LanguageListProps): ReactNode {
+export function LanguageList({ selectedCode, suggestedCodes, onSelect, header }: LanguageListProps): ReactNode {
     const { t } = useTranslation();
     const [query, setQuery] = useState("");
     const languages = listLanguages();
@@ -70,7 +72,7 @@ export function LanguageList({ selectedCode, suggestedCodes, onSelect }: Languag
     );
     return (
         <View className="flex-1">
-            <View className="px-4">
+            <View className="px-4 pb-1">
                 <SearchField label={t("languages.search")} value={query} onChange={setQuery} />
             </View>
             <FlashList<Language | string>
@@ -95,6 +97,7 @@ export function LanguageList({ selectedCode, suggestedCodes, onSelect }: Languag
                         />
                     )
                 }
+                ListHeaderComponent={query === "" ? <>{header}</> : null}
                 ListEmptyComponent={
                     <AppText color="foregroundSecondary" className="p-8 text-center">
                         {t("languages.noMatch", { query })}

@@ -30,7 +30,7 @@ export function DocumentRow({ document, results }: { document: DocumentRecord; r
         showMenu({
             title: document.title,
             items: [
-                { icon: "pencil-outline", label: t("document.rename"), onPress: renameDocument },
+                { icon: "create-outline", label: t("document.rename"), onPress: renameDocument },
                 { icon: "trash-outline", label: t("common.delete"), isDestructive: true, onPress: deleteDocument },
             ],
         });

@@ -23,7 +23,7 @@ export function TermList({ glossary, isEditable, onEdit }: TermListProps): React
     const [query, setQuery] = useState("");
     return (
         <>
-            <View className="gap-3 px-4 py-1">
+            <View className="gap-3 px-4 pt-1 pb-2">
                 <SearchField label={t("terms.search")} value={query} onChange={setQuery} />
                 <AppText variant="meta" color="foregroundSecondary">
                     {t("terms.explanation")}
@@ -49,7 +49,7 @@ export function TermList({ glossary, isEditable, onEdit }: TermListProps): React
                             </AppText>
                             <AppText variant="rowTitle">{item.rendering}</AppText>
                         </View>
-                        {isEditable && <Icon name="pencil-outline" size={18} />}
+                        {isEditable && <Icon name="create-outline" size={18} />}
                     </Pressable>
                 )}
                 ListEmptyComponent={

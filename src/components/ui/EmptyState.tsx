@@ -39,7 +39,7 @@ export function EmptyState({ icon, tone = "primary", title, message, children }:
                     {title}
                 </AppText>
             ) : null}
-            <AppText variant="message" color="foregroundSecondary" className="max-w-80 text-center">
+            <AppText variant="message" color="foregroundSecondary" className="max-w-72 text-center">
                 {message}
             </AppText>
             {children ? <View className="mt-4 max-w-80 min-w-52 gap-1">{children}</View> : null}

@@ -4,15 +4,20 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
-import { useColors } from "@/context/theme-context";
-import { TYPOGRAPHY } from "@/theme/typography";
 
 const TAB_BAR_HEIGHT = 58;
 
 function getTabOptions(title: string, icon: "library" | "albums" | "settings"): BottomTabNavigationOptions {
     return {
         title,
+        tabBarAccessibilityLabel: title,
+        tabBarLabel: ({ focused }) => (
+            <AppText variant="badge" color={focused ? "primary" : "foregroundSecondary"} allowFontScaling={false}>
+                {title}
+            </AppText>
+        ),
         tabBarIcon: ({ focused }) => (
             <Icon name={focused ? icon : `${icon}-outline`} size={24} color={focused ? "primary" : undefined} />
         ),
@@ -22,16 +27,12 @@ function getTabOptions(title: string, icon: "library" | "albums" | "settings"): 
 /** The Library, Channels and Settings tabs. */
 export default function TabsLayout(): ReactNode {
     const { t } = useTranslation();
-    const colors = useColors();
     const { bottom } = useSafeAreaInsets();
     return (
         <Tabs
             screenOptions={{
                 headerShown: false,
-                tabBarInactiveTintColor: colors.foregroundSecondary,
                 tabBarLabelPosition: "below-icon",
-                tabBarLabelStyle: TYPOGRAPHY.badge,
-                tabBarAllowFontScaling: false,
                 tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
             }}
         >

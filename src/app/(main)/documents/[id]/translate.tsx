@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { SwitchRow } from "@/components/controls/SwitchRow";
 import { DocumentRoute } from "@/components/document/DocumentRoute";
@@ -18,6 +18,9 @@ import type { LanguageCode } from "@/models/api";
 import type { DocumentRecord } from "@/models/document";
 import { matchLanguage } from "@/utils/languages";
 
+/** Below this window height, at the system text size, the options scroll with the list so that it keeps some room. */
+const MIN_PINNED_LAYOUT_HEIGHT = 560;
+
 function TranslateForm({ document }: { document: DocumentRecord }): ReactNode {
     const { t } = useTranslation();
     const { suggestedCodes, rememberLanguage } = useSuggestedLanguages();
@@ -25,7 +28,9 @@ function TranslateForm({ document }: { document: DocumentRecord }): ReactNode {
     const correctLanguage = useCorrectLanguage(document);
     const [chosenCode, setChosenCode] = useState<LanguageCode | null>(null);
     const [keepTermsConsistent, setKeepTermsConsistent] = useState(true);
+    const { height, fontScale } = useWindowDimensions();
 
+    const isCompact = height / fontScale < MIN_PINNED_LAYOUT_HEIGHT;
     const sourceCode = matchLanguage(document.detectedLanguage);
     const otherSuggestedCodes = suggestedCodes.filter((code) => code !== sourceCode);
     const targetCode = chosenCode ?? otherSuggestedCodes[0] ?? null;
@@ -40,24 +45,37 @@ function TranslateForm({ document }: { document: DocumentRecord }): ReactNode {
         }
     }
 
+    const termsSwitch = (
+        <SwitchRow
+            label={t("translate.keepTerms")}
+            description={t("translate.keepTermsDescription")}
+            isOn={keepTermsConsistent}
+            onChange={setKeepTermsConsistent}
+        />
+    );
+    const languageOptions = (
+        <View className="gap-3 px-4 pt-1 pb-3">
+            <LanguagePair sourceCode={sourceCode} targetCode={targetCode} onPressSource={correctLanguage} />
+            {targetCode !== null && targetCode === sourceCode && (
+                <Notice tone="warning" message={t("translate.sameLanguage")} />
+            )}
+            {isCompact && termsSwitch}
+        </View>
+    );
+
     return (
         <>
             <ScreenHeader title={t("document.translate")} subtitle={document.title} />
             <OfflineBanner />
-            <View className="gap-3 px-4 pt-1 pb-3">
-                <LanguagePair sourceCode={sourceCode} targetCode={targetCode} onPressSource={correctLanguage} />
-                {targetCode !== null && targetCode === sourceCode && (
-                    <Notice tone="warning" message={t("translate.sameLanguage")} />
-                )}
-            </View>
-            <LanguageList selectedCode={targetCode} suggestedCodes={otherSuggestedCodes} onSelect={setChosenCode} />
+            {!isCompact && languageOptions}
+            <LanguageList
+                selectedCode={targetCode}
+                suggestedCodes={otherSuggestedCodes}
+                onSelect={setChosenCode}
+                header={isCompact && languageOptions}
+            />
             <BottomBar>
-                <SwitchRow
-                    label={t("translate.keepTerms")}
-                    description={t("translate.keepTermsDescription")}
-                    isOn={keepTermsConsistent}
-                    onChange={setKeepTermsConsistent}
-                />
+                {!isCompact && termsSwitch}
                 <StartButton
                     documentId={document.id}
                     isDisabled={targetCode === null || targetCode === sourceCode}
