@@ -27,8 +27,9 @@ const { result } = concurrently(
             cwd: "dev",
             env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_PORT: API_PORT },
         },
+        { name: "demo", command: `tsx dev/demo/seed-demo-account.ts http://localhost:${API_PORT}` },
     ],
-    { killOthersOn: ["failure", "success"], prefixColors: ["green", "blue"] },
+    { killOthersOn: ["failure"], prefixColors: ["green", "blue", "gray"] },
 );
 result.catch(() => {
     process.exitCode = 1;

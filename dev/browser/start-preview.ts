@@ -27,5 +27,7 @@ export function startBrowserPreview(apiUrl: string): void {
         return;
     }
     loadRoboto();
+    // A multiline input grows with its text on a phone.
+    document.head.insertAdjacentHTML("beforeend", "<style>textarea { field-sizing: content }</style>");
     registerApp(createBrowserServices(apiUrl));
 }
