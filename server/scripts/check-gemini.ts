@@ -59,7 +59,7 @@ async function checkTranslation(gemini: GeminiClient): Promise<string[]> {
     const options = { gemini, glossary, languages: LANGUAGES, context: null };
     const segments = SECTIONS.flatMap(listSegments);
     const draft = await draftChunk(options, segments);
-    const translations = await repairChunk(options, segments, draft.translations);
+    const { translations } = await repairChunk(options, segments, draft.translations);
     const faulty = translations.filter(({ warnings }) => warnings.length > 0);
     if (faulty.length > 0) {
         throw new AiError("invalid_response", `Segments have warnings: ${JSON.stringify(faulty)}`);
@@ -77,7 +77,7 @@ async function checkSummary(gemini: GeminiClient): Promise<string[]> {
 }
 
 async function checkQuestion(gemini: GeminiClient): Promise<string[]> {
-    const member = { id: randomUUID(), title: "Lease", language: "en", index: buildDocumentIndex(SECTIONS) };
+    const member = { id: randomUUID(), title: "Lease", language: "en", index: await buildDocumentIndex(SECTIONS) };
     const { text, statements } = await generateAnswer(gemini, { text: QUESTION, history: [], members: [member] });
     if (!statements.some(({ citations }) => citations.some(({ isVerified }) => isVerified))) {
         throw new AiError("invalid_response", `The answer has no verified citation: ${text}`);

@@ -72,6 +72,14 @@ describe("running glossary", () => {
         expect(listRenderings(changes)).toEqual(Array(10).fill(getRendering(changes)));
     });
 
+    it("takes a term that only a repeated request reports", async () => {
+        gemini.setBehavior({ driftTerms: true, segmentFaults: ["drop"], maxSegmentFaultCount: 1 });
+
+        const changes = await translate(buildSections([TERM_SENTENCE]));
+
+        expect(listRenderings(changes)).toEqual([getRendering(changes)]);
+    });
+
     it("warns of a Section that keeps ignoring the glossary", async () => {
         gemini.setBehavior({ segmentFaults: ["ignore_glossary"] });
 

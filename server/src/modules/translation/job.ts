@@ -32,11 +32,7 @@ export async function translateNextBatch(run: ResultRun): Promise<void> {
         acceptsNewTerms: result.glossaryState !== "closed",
         getContext: ({ segments: [segment] }) => (segment ? getChunkContext(segment, sections) : null),
     };
-    let progress: Progress = {
-        completedCount: result.completedCount,
-        glossarySize: glossary.length,
-        partialTranslations,
-    };
+    let progress: Progress = { completedCount: result.completedCount, glossary, partialTranslations };
     for await (const chunk of translateBatch(options, chunks)) {
         progress = await commitChunk(run, progress, chunk);
     }

@@ -2,13 +2,15 @@ import type { Section } from "../documents/schemas.js";
 import { loadCheckpoints, saveGlossaryEntries, saveResultSections } from "../results/content.js";
 import { ResultCheckpoint, ResultSectionRow } from "../results/model.js";
 import { commitResult, type ResultRun } from "../results/run.js";
+import type { GlossaryEntry } from "../results/schemas.js";
+import { extendGlossary } from "./glossary.js";
 import { listSegments, rebuildSection, type TranslatedSegment } from "./segments.js";
 import type { TranslatedChunk } from "./translate-batch.js";
 
 /** What a translation has committed, as far as the next commit depends on it. */
 export interface Progress {
     completedCount: number;
-    glossarySize: number;
+    glossary: GlossaryEntry[];
     /** The translations of the first segments of a Section that spans chunks. */
     partialTranslations: TranslatedSegment[];
 }
@@ -40,25 +42,27 @@ export async function commitChunk(run: ResultRun, progress: Progress, chunk: Tra
     const sections = chunk.completedSections.map((section) =>
         rebuildSection(section, translations.splice(0, listSegments(section).length), targetLanguage),
     );
-    const savedCount = sections.length > 0 ? 0 : progress.partialTranslations.length;
+    const savedSegmentCount = sections.length > 0 ? 0 : progress.partialTranslations.length;
+    const glossary = extendGlossary(progress.glossary, chunk.newTerms);
+    const savedTermCount = progress.glossary.length;
     // Sections that the final audit translates again are counted already.
     const completedCount = Math.min(progress.completedCount + sections.length, totalCount);
 
     await run.context.database.transaction(async (transaction) => {
         const result = await commitResult(run, { completedCount }, transaction);
         await saveResultSections(result, sections, transaction);
-        await saveGlossaryEntries(result, chunk.newTerms, progress.glossarySize, transaction);
-        if (savedCount < progress.partialTranslations.length) {
+        await saveGlossaryEntries(result, glossary.slice(savedTermCount), savedTermCount, transaction);
+        if (savedSegmentCount < progress.partialTranslations.length) {
             await ResultCheckpoint.destroy({ where: { resultId }, transaction });
         }
-        if (savedCount < translations.length) {
-            const checkpoint = { resultId, position: savedCount, content: translations.slice(savedCount) };
+        if (savedSegmentCount < translations.length) {
+            const checkpoint = {
+                resultId,
+                position: savedSegmentCount,
+                content: translations.slice(savedSegmentCount),
+            };
             await ResultCheckpoint.create(checkpoint, { returning: false, transaction });
         }
     });
-    return {
-        completedCount,
-        glossarySize: progress.glossarySize + chunk.newTerms.length,
-        partialTranslations: translations,
-    };
+    return { completedCount, glossary, partialTranslations: translations };
 }

@@ -40,24 +40,22 @@ export async function* translateBatch(options: BatchOptions, chunks: Chunk[]): A
 }
 
 /**
- * Requests all drafts at once. A chunk's repair waits only for the drafts before it, whose new terms it must follow,
- * so the glossary is the same as if the chunks were translated one by one.
+ * Requests all drafts at once. A chunk's repair waits only for the drafts before it, whose new terms it must follow.
+ * A term that only a repair reports joins the glossary on commit, and the final audit applies it to the other chunks.
  */
 function startChunks(options: BatchOptions, chunks: Chunk[]): Promise<TranslatedChunk>[] {
     let runningGlossary = Promise.resolve(options.glossary);
     return chunks.map(async (chunk) => {
         const requestOptions = { ...options, context: options.getContext(chunk) };
-        const step = Promise.all([runningGlossary, draftChunk(requestOptions, chunk.segments)]).then(
-            ([earlierGlossary, draft]) => {
-                const glossary = extendGlossary(earlierGlossary, options.acceptsNewTerms ? draft.newTerms : []);
-                return { glossary, newTerms: glossary.slice(earlierGlossary.length), drafts: draft.translations };
-            },
+        const draftPromise = draftChunk(requestOptions, chunk.segments);
+        runningGlossary = Promise.all([runningGlossary, draftPromise]).then(([glossary, { newTerms }]) =>
+            extendGlossary(glossary, options.acceptsNewTerms ? newTerms : []),
         );
-        runningGlossary = step.then(({ glossary }) => glossary);
 
-        const [{ newTerms, drafts }, glossary] = await Promise.all([step, runningGlossary]);
-        const translations = await repairChunk({ ...requestOptions, glossary }, chunk.segments, drafts);
-        return { ...chunk, translations, newTerms };
+        const [glossary, draft] = await Promise.all([runningGlossary, draftPromise]);
+        const repair = await repairChunk({ ...requestOptions, glossary }, chunk.segments, draft.translations);
+        const newTerms = options.acceptsNewTerms ? [...draft.newTerms, ...repair.newTerms] : [];
+        return { ...chunk, translations: repair.translations, newTerms };
     });
 }
 

@@ -1,7 +1,9 @@
 import type { GlossaryEntry, SectionWarning } from "../results/schemas.js";
 import { selectEntries } from "./glossary.js";
+import type { LanguagePair } from "./language-pair.js";
 import { requestSegments, type RequestOptions, type SegmentResponse } from "./request-segments.js";
 import type { Segment, TranslatedSegment } from "./segments.js";
+import { createInflectedCounter } from "./term-matching.js";
 import { listWarningsWithTerms } from "./validation/validate-segments.js";
 
 const MAX_REPAIR_ROUNDS = 2;
@@ -25,10 +27,7 @@ export async function draftChunk(options: RequestOptions, segments: Segment[]): 
         options,
         segments.map(({ section, text }) => ({ kind: section.kind, text, problems: [] })),
     );
-    const { sourceLanguage, targetLanguage } = options.languages;
-    const occurringTerms = selectEntries(newTerms, joinTexts(segments), sourceLanguage);
-    const renderedTerms = selectEntries(occurringTerms.map(swapEntry), joinTexts(translations), targetLanguage);
-    return { translations, newTerms: renderedTerms.map(swapEntry) };
+    return { translations, newTerms: selectUsedTerms(newTerms, segments, translations, options.languages) };
 }
 
 /** Checks `drafts` against `options.glossary`, and requests the segments with warnings again. */
@@ -36,7 +35,7 @@ export async function repairChunk(
     options: RequestOptions,
     segments: Segment[],
     drafts: TranslatedSegment[],
-): Promise<TranslatedSegment[]> {
+): Promise<SegmentResponse> {
     const { sourceLanguage, targetLanguage } = options.languages;
     const glossary = selectEntries(options.glossary, joinTexts(segments), sourceLanguage);
 
@@ -48,12 +47,13 @@ export async function repairChunk(
     }
 
     const states = segments.map((segment, index) => ({ segment, best: checkTerms(segment, drafts[index]) }));
+    const reportedTerms: GlossaryEntry[] = [];
     for (let round = 0; round < MAX_REPAIR_ROUNDS; round++) {
         const failing = states.filter(({ best }) => best.warnings.some(({ code }) => code !== "blocked"));
         if (failing.length === 0) {
             break;
         }
-        const { translations } = await requestSegments(
+        const { translations, newTerms } = await requestSegments(
             { ...options, glossary },
             failing.map(({ segment, best }) => ({
                 kind: segment.section.kind,
@@ -61,6 +61,7 @@ export async function repairChunk(
                 problems: best.warnings,
             })),
         );
+        reportedTerms.push(...newTerms);
         for (const [index, state] of failing.entries()) {
             const candidate = checkTerms(state.segment, translations[index]);
             if (getSeverity(candidate) <= getSeverity(state.best)) {
@@ -68,15 +69,24 @@ export async function repairChunk(
             }
         }
     }
-    return states.map(({ best }) => best);
+    const translations = states.map(({ best }) => best);
+    return { translations, newTerms: selectUsedTerms(reportedTerms, segments, translations, options.languages) };
+}
+
+/** A model can report a term that is not in the source, or a rendering that it did not use. */
+function selectUsedTerms(
+    entries: GlossaryEntry[],
+    segments: Segment[],
+    translations: TranslatedSegment[],
+    { sourceLanguage, targetLanguage }: LanguagePair,
+): GlossaryEntry[] {
+    const occurringEntries = selectEntries(entries, joinTexts(segments), sourceLanguage);
+    const countRenderings = createInflectedCounter(joinTexts(translations), targetLanguage);
+    return occurringEntries.filter(({ rendering }) => countRenderings(rendering) > 0);
 }
 
 function joinTexts(items: { text: string }[]): string {
     return items.map(({ text }) => text).join("\n");
-}
-
-function swapEntry({ term, rendering }: GlossaryEntry): GlossaryEntry {
-    return { term: rendering, rendering: term };
 }
 
 function getSeverity({ warnings }: TranslatedSegment): number {
