@@ -21,6 +21,11 @@ it("sanitizes markers and table cells", () => {
     expect(section).toMatchObject({ marker: "1", tableCells: [["a", ""]] });
 });
 
+it("moves a marker that the server would refuse into the text", () => {
+    const marker = "1.".repeat(51);
+    expect(completeSections([{ ...createSection("a"), marker }])).toEqual([createSection(`${marker} a`)]);
+});
+
 it("drops Sections without text", () => {
     const emptyTable: ExtractedSection = { kind: "table", text: "", tableCells: [["", " "]], page: 1 };
     expect(completeSections([createSection("\0"), emptyTable, createSection("a")])).toEqual([createSection("a")]);

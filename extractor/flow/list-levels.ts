@@ -16,10 +16,13 @@ export class ListLevelTracker {
     private openLevels: OpenLevel[] = [];
 
     /** Returns the depth, from 1, of the next item. */
-    addItem({ marker = "", listLevel = 1, indent = 0 }: FlowParagraph): number {
+    addItem({ marker = "", listLevel, indent = 0 }: FlowParagraph): number {
         const pattern = getMarkerPattern(marker, this.openLevels.at(-1)?.marker);
         // Word's "List Bullet 2" and lists that are nested by indenting state level 1, so only deeper levels are trusted.
-        const level = listLevel > 1 ? listLevel : this.inferLevel(marker, pattern, indent);
+        const level =
+            listLevel !== undefined && listLevel > 1
+                ? listLevel
+                : this.inferLevel({ marker, pattern, indent }, listLevel === undefined);
         this.openLevels = [...this.openLevels.filter((open) => open.level < level), { level, marker, pattern, indent }];
         return level;
     }
@@ -29,7 +32,7 @@ export class ListLevelTracker {
         this.openLevels = [];
     }
 
-    private inferLevel(marker: string, pattern: string, indent: number): number {
+    private inferLevel({ marker, pattern, indent }: Omit<OpenLevel, "level">, isTyped: boolean): number {
         const siblings = this.openLevels.filter((open) => open.pattern === pattern);
         // Right-aligned numbers differ in indent, so only a bullet or a restarted number can start a level by its indent.
         const canStartLevel = isBullet(marker) || FIRST_MARKER.test(marker);
@@ -39,7 +42,8 @@ export class ListLevelTracker {
             return sibling.level;
         }
         const parent = this.openLevels.findLast(
-            (open) => open.indent < indent || (open.indent === indent && isSubordinate(pattern, open.pattern)),
+            (open) =>
+                open.indent < indent || (isTyped && open.indent === indent && isSubordinate(pattern, open.pattern)),
         );
         return Math.min((parent?.level ?? 0) + 1, MAX_LEVEL);
     }

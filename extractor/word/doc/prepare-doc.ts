@@ -39,6 +39,10 @@ export function prepareDoc(bytes: Uint8Array): PreparedFile {
     const container = CFB.parse(bytes);
     const mainBytes = readMainStream(container);
     const main = createView(mainBytes);
+    if (main.getUint32(FIB.pieceTable + 4, true) === 0) {
+        // Word always writes a piece table; the simple generators that omit it write no revisions or text boxes.
+        return { bytes };
+    }
     const tablePath = main.getUint16(FIB.flags, true) & SECOND_TABLE_STREAM_FLAG ? "/1Table" : "/0Table";
     const tableBytes = Uint8Array.from(CFB.find(container, tablePath)?.content ?? []);
     const streams = { main, table: createView(tableBytes) };

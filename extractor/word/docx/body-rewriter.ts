@@ -1,17 +1,8 @@
 import { ExtractionError } from "../../errors";
 import { linearizeMath } from "./math";
-import type { ListItemLabel, Numbering } from "./numbering";
+import type { ParagraphAnnotator } from "./paragraph-annotator";
 import { type Formatting, mergeFormatting, readFormatting, type StyleSheet } from "./styles";
 import { escapeXml, findAncestor, findChild, getValue, parseInteger, type XmlElement } from "./xml";
-
-/** What mammoth's document model lacks about a paragraph. It travels as JSON in a bookmark's name. */
-export interface ParagraphAnnotation extends Pick<Formatting, "outlineLevel" | "indent" | "hasPageBreakBefore"> {
-    label?: ListItemLabel;
-    /** The index of the Word section that the paragraph ends. */
-    endedSectionIndex?: number;
-    /** The ID of the footnote or endnote that holds the paragraph. */
-    noteId?: string;
-}
 
 /** The name of the bookmark that stands for `w:lastRenderedPageBreak`. */
 export const RENDERED_BREAK_BOOKMARK = "rendered";
@@ -34,15 +25,15 @@ const DROPPED_ELEMENTS = new Set(
  * listed is replaced by its content, which recovers simple fields, DrawingML text boxes and other wrappers.
  */
 export class BodyRewriter {
-    /** The `w:type` of each Word section so far, which says whether the section starts on a new page. */
-    readonly sectionTypes: (string | undefined)[] = [];
     /** Whether the last paragraph's mark is a tracked deletion, so that mammoth must see the next paragraph with it. */
     hasDeletedParagraphMark = false;
     private currentTable?: XmlElement;
 
     constructor(
         private readonly styles: StyleSheet,
-        private readonly numbering: Numbering,
+        private readonly annotator: ParagraphAnnotator,
+        /** The lines of text of each SmartArt diagram, by relationship ID. */
+        private readonly diagramTexts = new Map<string, string[]>(),
     ) {}
 
     /**
@@ -80,7 +71,7 @@ export class BodyRewriter {
             case "w:lastRenderedPageBreak":
                 return createBookmark(RENDERED_BREAK_BOOKMARK);
             case "w:sectPr":
-                this.sectionTypes.push(getValue(element, "w:type"));
+                this.annotator.addSection(element);
                 return "";
             case "w:altChunk":
                 // Some generators embed HTML, which only Word converts, when it opens the file.
@@ -90,6 +81,8 @@ export class BodyRewriter {
             case "w:txbxContent":
                 // mammoth moves the content of a w:pict after the paragraph that anchors it.
                 return `<w:pict>${this.rewriteChildren(element, {})}</w:pict>`;
+            case "relIds":
+                return `<w:pict>${this.diagramTexts.get(element.attributes.dm)?.map(createTextParagraph).join("") ?? ""}</w:pict>`;
             case "mc:AlternateContent":
                 return this.rewriteFirstAlternative(element, inherited);
             default:
@@ -125,7 +118,7 @@ export class BodyRewriter {
             this.hasDeletedParagraphMark = true;
             return `<w:p><w:pPr><w:rPr><w:del/></w:rPr></w:pPr>${content}</w:p>`;
         }
-        const annotation = this.annotateParagraph(paragraph, formatting, styleId);
+        const annotation = this.annotator.addParagraph(paragraph, formatting, styleId);
         const content = this.rewriteChildren(paragraph, formatting);
         const hasBreak = annotation.hasPageBreakBefore || annotation.endedSectionIndex !== undefined;
         if (content === "" && !hasBreak && !this.hasDeletedParagraphMark) {
@@ -133,25 +126,6 @@ export class BodyRewriter {
         }
         this.hasDeletedParagraphMark = false;
         return `<w:p>${createBookmark(JSON.stringify(annotation))}${content}</w:p>`;
-    }
-
-    private annotateParagraph(paragraph: XmlElement, formatting: Formatting, styleId?: string): ParagraphAnnotation {
-        const { numberingId, numberingLevel, outlineLevel, hasPageBreakBefore } = formatting;
-        const sectionProperties = findChild(paragraph, "w:pPr", "w:sectPr");
-        if (sectionProperties) {
-            this.rewrite(sectionProperties, {});
-        }
-        // Word does not number a paragraph that holds only a section break.
-        const isNumbered = numberingId !== undefined && !(sectionProperties && !hasText(paragraph));
-        const label = isNumbered ? this.numbering.addItem(numberingId, numberingLevel, styleId) : undefined;
-        return {
-            label,
-            outlineLevel,
-            indent: readFormatting(paragraph).indent ?? label?.indent ?? formatting.indent,
-            hasPageBreakBefore,
-            endedSectionIndex: sectionProperties && this.sectionTypes.length - 1,
-            noteId: findAncestor(paragraph, "w:footnote", "w:endnote")?.attributes.id,
-        };
     }
 
     /** mammoth reads only a run's own formatting, so the formatting of its styles is written into it. */
@@ -193,12 +167,12 @@ export class BodyRewriter {
     }
 }
 
-function hasText(element: XmlElement): boolean {
-    return element.name === "w:t" || element.children.some(hasText);
-}
-
 function readColumnCount(value: string | undefined, minCount: number): number {
     return Math.min(Math.max(parseInteger(value) ?? 0, minCount), MAX_COLUMN_COUNT);
+}
+
+function createTextParagraph(text: string): string {
+    return `<w:p><w:r><w:t>${escapeXml(text)}</w:t></w:r></w:p>`;
 }
 
 function createBookmark(name: string): string {

@@ -7,6 +7,13 @@ import { streamElements, type XmlElement } from "./xml";
 /** JSZip documents `internalStream` but leaves it out of its types. */
 type StreamableEntry = JSZip.JSZipObject & { internalStream(type: "uint8array"): JSZip.JSZipStreamHelper<Uint8Array> };
 
+export interface Relationship {
+    id: string;
+    /** The last segment of the type's URI, such as "styles". */
+    type: string;
+    path: string;
+}
+
 /** A DOCX file's ZIP container. Parts are streamed, so memory does not grow with their unpacked size. */
 export class DocxPackage {
     private constructor(
@@ -24,17 +31,19 @@ export class DocxPackage {
         return new DocxPackage(await JSZip.loadAsync(bytes), declaredSizes);
     }
 
-    /** Returns the paths of the parts that `sourcePath` ("" for the package) refers to, by relationship type. */
-    async readRelationships(sourcePath: string): Promise<Map<string, string>> {
-        const paths = new Map<string, string>();
-        const relationshipsPath = sourcePath.replace(/[^/]*$/, "_rels/$&.rels");
-        for (const { attributes } of await this.readElements(relationshipsPath, ["Relationship"])) {
-            const { Type: type = "", Target: target = "", TargetMode: mode } = attributes;
-            if (mode !== "External" && !/^[a-z]+:|^\/\//i.test(target)) {
-                paths.set(type.replace(/.*\//, ""), new URL(target, `file:///${sourcePath}`).pathname.slice(1));
-            }
-        }
-        return paths;
+    /** Returns the references from the part `sourcePath` ("" for the package) to other parts. */
+    async readRelationships(sourcePath: string): Promise<Relationship[]> {
+        const elements = await this.readElements(sourcePath.replace(/[^/]*$/, "_rels/$&.rels"), ["Relationship"]);
+        return elements
+            .map((element) => element.attributes)
+            .filter(
+                ({ Target: target = "", TargetMode: mode }) => mode !== "External" && !/^[a-z]+:|^\/\//i.test(target),
+            )
+            .map(({ Id: id, Type: type = "", Target: target = "" }) => ({
+                id,
+                type: type.replace(/.*\//, ""),
+                path: new URL(target, `file:///${sourcePath}`).pathname.slice(1),
+            }));
     }
 
     /** Returns the outermost elements named in `names`; a missing part has none. */

@@ -57,11 +57,17 @@ export class Numbering {
         }
     }
 
-    /** Counts the next item of list `numberingId`. Without `levelIndex`, the level that is linked to `styleId` is used. */
-    addItem(numberingId: string, levelIndex?: number, styleId?: string): ListItemLabel | undefined {
+    /** Returns the index of the level of list `numberingId` that is linked to the paragraph style `styleId`. */
+    findLinkedLevel(numberingId: string, styleId: string | undefined): number | undefined {
+        const index = this.listById
+            .get(numberingId)
+            ?.levels.findIndex((level) => styleId && level?.styleId === styleId);
+        return index === -1 ? undefined : index;
+    }
+
+    /** Counts the next item at level `index` of list `numberingId`, and returns its label. */
+    addItem(numberingId: string, index: number): ListItemLabel | undefined {
         const list = this.listById.get(numberingId);
-        const linkedIndex = list?.levels.findIndex((level) => level?.styleId && level.styleId === styleId) ?? 0;
-        const index = levelIndex ?? Math.max(linkedIndex, 0);
         const level = list?.levels[index];
         if (!list || !level) {
             return undefined;

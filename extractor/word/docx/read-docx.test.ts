@@ -99,6 +99,16 @@ describe("text", () => {
         expect(await readOutline(createParagraph(content))).toEqual(["paragraph Body.", "paragraph In the box."]);
     });
 
+    it("reads the text of a SmartArt diagram", async () => {
+        const relationship = '<Relationship Id="rId1" Type="x/diagramData" Target="data.xml"/>';
+        const file = zipSync({
+            ...unzipSync(createDocx(createParagraph('<w:r><w:drawing><relIds dm="rId1"/></w:drawing></w:r>'))),
+            "word/_rels/document.xml.rels": strToU8(`<Relationships>${relationship}</Relationships>`),
+            "word/data.xml": strToU8("<dataModel><p><r><t>Sign.</t></r></p><p/><p><r><t>Pay.</t></r></p></dataModel>"),
+        });
+        expect(toOutline(await readDocx(file))).toEqual(["paragraph Sign.", "paragraph Pay."]);
+    });
+
     it("places a footnote at the end of its page and an endnote at the end of the document", async () => {
         const references = '<w:r><w:footnoteReference w:id="7"/><w:endnoteReference w:id="7"/></w:r>';
         const body = [createRun("One.") + references, "Two.", RENDERED_BREAK + createRun("Three.")];

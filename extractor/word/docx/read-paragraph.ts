@@ -1,8 +1,9 @@
 import { type FlowParagraph, normalizeWhitespace, type PageBreak } from "../../flow/flow-block";
 import type { NoteKind } from "../notes";
 import { toScriptCharacters } from "../script-characters";
-import { type ParagraphAnnotation, RENDERED_BREAK_BOOKMARK } from "./body-rewriter";
+import { RENDERED_BREAK_BOOKMARK } from "./body-rewriter";
 import type { MammothElement } from "./mammoth-reader";
+import type { ParagraphAnnotation } from "./paragraph-annotator";
 
 /** In points; body text is rarely this large. */
 const MIN_PROMINENT_FONT_SIZE = 15;

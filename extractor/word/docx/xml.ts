@@ -1,5 +1,6 @@
 import { SaxesParser, type SaxesTagNS } from "saxes";
 import { ExtractionError } from "../../errors";
+import { EXTRACTION_LIMITS } from "../../limits";
 
 /** The prefix under which each namespace's elements are named here, whatever prefix the file chose. */
 const PREFIX_BY_NAMESPACE: Record<string, string> = {
@@ -11,6 +12,8 @@ const PREFIX_BY_NAMESPACE: Record<string, string> = {
 };
 /** A tree of more elements would exhaust a phone's memory; only a crafted file has one in a single paragraph or part. */
 const MAX_TREE_ELEMENT_COUNT = 500_000;
+/** The parser holds a text node whole. One of this size is past the character limit in any script. */
+const MAX_TEXT_NODE_BYTES = 4 * EXTRACTION_LIMITS.character_count;
 
 export interface XmlElement {
     name: string;
@@ -28,8 +31,10 @@ export async function* streamElements(chunks: AsyncIterable<Uint8Array>, names: 
     let current: XmlElement | undefined;
     let treeRoot: XmlElement | undefined;
     let treeElementCount = 0;
+    let bytesSinceTag = 0;
 
     parser.on("opentag", (tag) => {
+        bytesSinceTag = 0;
         current = createElement(tag, current);
         if (treeRoot) {
             current.parent?.children.push(current);
@@ -60,6 +65,10 @@ export async function* streamElements(chunks: AsyncIterable<Uint8Array>, names: 
     let hasContent = false;
     for await (const chunk of chunks) {
         hasContent = true;
+        bytesSinceTag += chunk.length;
+        if (bytesSinceTag > MAX_TEXT_NODE_BYTES) {
+            throw new ExtractionError("character_count", `A text node has over ${MAX_TEXT_NODE_BYTES} bytes`);
+        }
         parser.write(decoder.decode(chunk, { stream: true }));
         yield* completedTrees.splice(0);
     }
