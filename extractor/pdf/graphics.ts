@@ -1,5 +1,5 @@
 import { OPS, type PDFPageProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
-import { type Box, getHeight, getWidth } from "../layout/geometry";
+import { type Box, getArea, getHeight, getWidth } from "../layout/geometry";
 import { getPointBounds, type Matrix, multiplyMatrices, type Point, transformPoint } from "./matrix";
 
 export type OperatorList = Awaited<ReturnType<PDFPageProxy["getOperatorList"]>>;
@@ -48,6 +48,17 @@ const IMAGE_OPERATORS = new Set([
     OPS.paintImageMaskXObjectGroup,
     OPS.paintImageMaskXObjectRepeat,
 ]);
+const NON_PAINTING_OPERATORS = new Set([
+    OPS.setGState,
+    OPS.dependency,
+    OPS.setRenderingIntent,
+    OPS.setFillRGBColor,
+    OPS.beginMarkedContent,
+    OPS.beginMarkedContentProps,
+    OPS.endMarkedContent,
+]);
+/** A smaller image, in square points, cannot show text; nor is a plain translation or scale mistaken for one. */
+const MIN_IMAGE_AREA = 400;
 
 /** Returns the lines, shapes and images that operators paint, in the coordinates of pageTransform. */
 export function readGraphics(operators: OperatorList, pageTransform: Matrix): PageGraphics {
@@ -55,8 +66,19 @@ export function readGraphics(operators: OperatorList, pageTransform: Matrix): Pa
     const fills: FilledRectangle[] = [];
     const savedStates: GraphicsState[] = [];
     let state: GraphicsState = { transform: pageTransform, fillColor: "#000000" };
+    const addImage = (): void => {
+        graphics.images.push(
+            getPointBounds([transformPoint(state.transform, 0, 0), transformPoint(state.transform, 1, 1)]),
+        );
+    };
+    let isAfterTransform = false;
     operators.fnArray.forEach((operator, index) => {
         const operands = operators.argsArray[index];
+        // pdf.js omits an image that exceeds maxImageSize, which leaves its transform with nothing to paint.
+        if (isAfterTransform && operator === OPS.restore) {
+            addImage();
+        }
+        isAfterTransform = operator === OPS.transform || (isAfterTransform && NON_PAINTING_OPERATORS.has(operator));
         if (operator === OPS.save) {
             savedStates.push(state);
         } else if (operator === OPS.restore || operator === OPS.paintFormXObjectEnd) {
@@ -69,9 +91,7 @@ export function readGraphics(operators: OperatorList, pageTransform: Matrix): Pa
         } else if (operator === OPS.setFillRGBColor) {
             state = { ...state, fillColor: operands[0] };
         } else if (IMAGE_OPERATORS.has(operator)) {
-            graphics.images.push(
-                getPointBounds([transformPoint(state.transform, 0, 0), transformPoint(state.transform, 1, 1)]),
-            );
+            addImage();
         } else if (operator === OPS.constructPath && operands[0] !== OPS.endPath && operands[1][0]) {
             for (const subpath of readSubpaths(operands[1][0], state.transform)) {
                 if (FILL_OPERATORS.has(operands[0])) {
@@ -82,7 +102,8 @@ export function readGraphics(operators: OperatorList, pageTransform: Matrix): Pa
             }
         }
     });
-    return { ...graphics, rulings: [...graphics.rulings, ...fills.flatMap(getEdges)] };
+    const images = graphics.images.filter((image) => getArea(image) >= MIN_IMAGE_AREA);
+    return { ...graphics, images, rulings: [...graphics.rulings, ...fills.flatMap(getEdges)] };
 }
 
 function readSubpaths(path: Float32Array, transform: Matrix): Subpath[] {

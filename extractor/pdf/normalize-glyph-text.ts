@@ -5,8 +5,37 @@ const PLAIN_ASCII = /^[ -~]*$/;
 const PRESENTATION_FORMS = /[\u2f00-\u2fd5\ufb00-\ufdff\ufe70-\ufefc]/g;
 const VERTICAL_FORMS = /[\ufe10-\ufe19\ufe30-\ufe48]/g;
 const INVISIBLE_CHARACTERS = /[\p{Cc}\u200b\ufeff]/gu;
-/** Word draws bullets in the Symbol and Wingdings fonts, whose glyphs map to this private-use range. */
-const SYMBOL_FONT_BULLET = /^[\uf021-\uf0ff](?= |$)/;
+/** The glyphs of the Symbol and Wingdings fonts map to this private-use range, at their code plus 0xf000. */
+const SYMBOL_FONT_GLYPHS = /[\uf020-\uf0ff]/g;
+/** The codes that are common in running text; any other glyph of those fonts is taken for a bullet. */
+const SYMBOLS_BY_CODE: Record<number, string> = {
+    0x20: " ",
+    0x28: "(",
+    0x29: ")",
+    0x2b: "+",
+    0x2d: "−",
+    0x3c: "<",
+    0x3d: "=",
+    0x3e: ">",
+    0x44: "Δ",
+    0x57: "Ω",
+    0x61: "α",
+    0x62: "β",
+    0x64: "δ",
+    0x67: "γ",
+    0x6d: "μ",
+    0x73: "σ",
+    0xa3: "≤",
+    0xae: "→",
+    0xb0: "°",
+    0xb1: "±",
+    0xb3: "≥",
+    0xb4: "×",
+    0xe0: "→",
+    0xfb: "✗",
+    0xfc: "✓",
+    0xfe: "☒",
+};
 const FULL_WIDTH_OFFSET = 0xfee0;
 /** Unmapped glyphs decode to control characters. One alone is usually a bracket or a bullet; more are lost words. */
 const UNMAPPED_GLYPHS_IN_TEXT = /\p{Cc}{2,}/gu;
@@ -30,8 +59,8 @@ export function normalizeGlyphText(text: string): string {
         .replace(INVISIBLE_CHARACTERS, "")
         .replace(PRESENTATION_FORMS, (character) => character.normalize("NFKC"))
         .replace(VERTICAL_FORMS, convertVerticalForm)
+        .replace(SYMBOL_FONT_GLYPHS, (glyph) => SYMBOLS_BY_CODE[glyph.charCodeAt(0) & 0xff] ?? "•")
         .trim()
-        .replace(SYMBOL_FONT_BULLET, "•")
         .replace(DOUBLED_MATH_LETTER, "$1")
         .replace(ADOBE_GLYPH_VARIANTS, (character) =>
             String.fromCharCode(character.charCodeAt(0) - ADOBE_VARIANT_OFFSET),

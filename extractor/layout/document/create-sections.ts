@@ -2,7 +2,7 @@ import type { ExtractedSection } from "../../sections";
 import type { Block } from "../blocks";
 import type { Line } from "../page/lines";
 import { collectVocabulary, joinLines, type Vocabulary } from "../text/join-lines";
-import { parseHeadingMarker, parseMarker } from "../text/list-markers";
+import { parseHeadingMarker } from "../text/list-markers";
 
 /** Converts blocks to Sections: joins their lines, and separates each marker from its text. */
 export function createSections(blocks: Block[]): ExtractedSection[] {
@@ -25,7 +25,7 @@ function createSection(block: Block, vocabulary: Vocabulary): ExtractedSection {
     if (block.role !== "heading" && block.role !== "list") {
         return { kind: "paragraph", text, page };
     }
-    const marker = block.role === "heading" ? parseHeadingMarker(text) : parseMarker(text);
+    const marker = parseHeadingMarker(text);
     const section = { kind: block.role, level: block.level ?? 1, text, page };
     if (marker) {
         return { ...section, marker: marker.label, text: marker.text };

@@ -1,5 +1,5 @@
 import { type Block, createTextBlock, getFontSize, getPlainText, type TextBlock, type TextRole } from "../blocks";
-import { getLast, splitIntoRuns } from "../collections";
+import { countCharacters, getLast, splitIntoRuns } from "../collections";
 import { getOverlapX } from "../geometry";
 import { isContentsEntry } from "../page/contents-entries";
 import { isSameFontSize } from "../page/font-style";
@@ -16,17 +16,18 @@ const NOTE_LABEL = /^(?:\d{1,3}|[*†‡∗])[.)]? ?\D/;
 const REFERENCE_TO_FIGURE = /^\S+ [\d.]*\d[a-z]?,? \p{Ll}/u;
 const MAX_CAPTION_LINE_GAP_EM = 0.5;
 const WORD = /\p{L}{3}|\p{Lo}/u;
+const MAX_TAGGED_HEADING_LENGTH = 200;
 
 /** Assigns the role of each paragraph among the blocks of one page. */
 export function assignRoles(blocks: Block[], documentBody: BodyStyle): Block[] {
     const body = findPageBodyStyle(blocks, documentBody);
     const notes = findNotes(blocks, body);
     const classified = blocks.map((block, index) => {
-        if (block.kind === "table" || block.role !== "paragraph") {
+        if (block.kind === "table" || (block.role !== "paragraph" && !isOverlongHeading(block))) {
             return block;
         }
         const role = notes.has(block) ? "note" : findRole(block, blocks[index - 1], blocks[index + 1], body);
-        return { ...block, role };
+        return { ...block, role, level: undefined };
     });
     return mergeSymbolBlocks(refineHeadings(classified));
 }
@@ -43,6 +44,11 @@ function findRole(block: TextBlock, previous: Block | undefined, next: Block | u
         return "heading";
     }
     return parseMarker(text) ? "list" : "paragraph";
+}
+
+/** Contracts tag whole clauses as headings. */
+function isOverlongHeading(block: TextBlock): boolean {
+    return block.role === "heading" && countCharacters(block.lines) > MAX_TAGGED_HEADING_LENGTH;
 }
 
 function isCaption({ lines: [{ text }] }: TextBlock): boolean {

@@ -20,8 +20,8 @@ const COMBINING_ACCENTS: Record<string, string> = {
 };
 const MIN_ACCENT_OVERLAP_EM = 0.15;
 const COMBINING_MARK_START = /^\p{M}/u;
-/** The characters that the bullets of dingbat fonts decode to when the font has no Unicode mapping. */
-const UNDECODED_BULLET = /^[!"#%&lnpquvw\u00a1-\u00ff]$/;
+/** The characters that the bullets of dingbat fonts decode to without a Unicode mapping, and Word's Courier "o". */
+const UNDECODED_BULLET = /^[!"#%&lnopquvw\u00a1-\u00ff]$/;
 
 /** Removes overprinted copies, attaches drop caps and separate accents to their words, and decodes symbol bullets. */
 export function cleanSpans(spans: readonly TextSpan[]): TextSpan[] {

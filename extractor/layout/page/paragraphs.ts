@@ -1,41 +1,34 @@
-import { getLast, getQuantile, splitIntoRuns } from "../collections";
+import { getLast, splitIntoRuns } from "../collections";
 import { getBounds, getCenterX, getOverlapX, getWidth } from "../geometry";
-import { isBullet, parseMarker } from "../text/list-markers";
+import { getDecimalDepth, isBullet, parseMarker } from "../text/list-markers";
 import { hasUnspacedCharacter } from "../text/scripts";
 import { endsSentence, startsCaption, startsLowercase } from "../text/text-patterns";
 import { isContentsEntry } from "./contents-entries";
 import { isBold, isSameFontSize } from "./font-style";
+import { measureLinePitches } from "./line-pitch";
 import { type Line, startsWithNoteLabel } from "./lines";
 
 /** Lines further apart than this multiple of the usual distance belong to different paragraphs. */
 const MAX_LINE_PITCH_RATIO = 1.18;
 /** A sentence that visibly continues tolerates this multiple, because a formula or an accent can stretch a line. */
 const MAX_CONTINUED_LINE_PITCH_RATIO = 1.5;
-const DEFAULT_LINE_PITCH_EM = 1.3;
-/** Double spacing is about 2.4 em. */
-const MAX_LINE_PITCH_EM = 2.6;
-const MIN_PITCH_SAMPLE_COUNT = 2;
 export const MIN_INDENT_EM = 0.6;
 /** Ragged text can leave this much room beyond the width of the word that did not fit. */
 const RAGGED_EDGE_SLACK_EM = 1.5;
 /** The right edge of a column is measured over this many lines before and after, because text can wrap around a figure. */
 const EDGE_WINDOW_LINE_COUNT = 3;
 const MAX_CENTERING_OFFSET_EM = 0.5;
-const MIN_WRAPPED_LINE_WIDTH_EM = 10;
 const CONJUNCTION_END = /[;,] (?:and|or|und|oder|et|ou|y|o)$/;
-const MIN_LINE_PITCH_EM = 0.9;
-/** Below the median, because the samples include the wider gaps after headings. */
-const USUAL_PITCH_QUANTILE = 0.35;
 
 /** Splits the lines of one column into paragraphs, headings and list items. */
 export function splitIntoParagraphs(lines: Line[]): Line[][] {
-    const getUsualPitch = measureLinePitches(lines);
+    const usualPitches = measureLinePitches(lines);
     return splitIntoRuns(lines, (line, paragraph, index) => {
         const previous = getLast(paragraph);
         const continuesSentence = !endsSentence(previous.text) && startsLowercase(line.text);
         const maxPitchRatio = continuesSentence ? MAX_CONTINUED_LINE_PITCH_RATIO : MAX_LINE_PITCH_RATIO;
         if (
-            line.baseline - previous.baseline > getUsualPitch(previous.fontSize) * maxPitchRatio ||
+            line.baseline - previous.baseline > usualPitches[index - 1] * maxPitchRatio ||
             getOverlapX(line, previous) < 0
         ) {
             return true;
@@ -65,47 +58,22 @@ export function hasRoomForFirstWord(line: Line, next: Line, columnRight: number)
     return columnRight - line.right > wordWidth + line.fontSize * RAGGED_EDGE_SLACK_EM;
 }
 
-/** Returns a function that gives the usual baseline distance within a paragraph for a font size. */
-function measureLinePitches(lines: Line[]): (fontSize: number) => number {
-    const samples = lines.slice(1).flatMap((line, index) => {
-        const previous = lines[index];
-        const pitchEm = (line.baseline - previous.baseline) / line.fontSize;
-        const isWrapped =
-            getWidth(previous) >= line.fontSize * MIN_WRAPPED_LINE_WIDTH_EM &&
-            (startsLowercase(line.text) || !endsSentence(previous.text));
-        return isWrapped &&
-            isSameFontSize(line.fontSize, previous.fontSize) &&
-            pitchEm > MIN_LINE_PITCH_EM &&
-            pitchEm <= MAX_LINE_PITCH_EM
-            ? [{ fontSize: line.fontSize, pitchEm }]
-            : [];
-    });
-    const pitches = new Map<number, number>();
-    return (fontSize) => {
-        if (!pitches.has(fontSize)) {
-            const pitchesEm = samples
-                .filter((sample) => isSameFontSize(sample.fontSize, fontSize))
-                .map((sample) => sample.pitchEm);
-            pitches.set(
-                fontSize,
-                fontSize *
-                    (pitchesEm.length >= MIN_PITCH_SAMPLE_COUNT
-                        ? getQuantile(pitchesEm, USUAL_PITCH_QUANTILE)
-                        : DEFAULT_LINE_PITCH_EM),
-            );
-        }
-        return pitches.get(fontSize) ?? 0;
-    };
-}
-
 /** Returns whether line starts a list item, a footnote or a caption, and does not only wrap before such a label. */
 function startsItem(line: Line, paragraph: Line[], isPreviousShort: boolean): boolean {
     const previous = getLast(paragraph);
-    const label = parseMarker(line.text)?.label;
-    if (label === undefined) {
+    const marker = parseMarker(line.text);
+    if (!marker) {
         return (
             (startsWithNoteLabel(line) && endsSentence(previous.text)) || (startsCaption(line.text) && isPreviousShort)
         );
+    }
+    const { label } = marker;
+    if (isPreviousShort || hasTabAfterLabel(line, label)) {
+        return true;
+    }
+    // A cross-reference or a quantity can wrap to the start of a line: "clause / 4.2 applies".
+    if (getDecimalDepth(label) > 1 && startsLowercase(marker.text) && !/[:;]$/.test(previous.text)) {
+        return false;
     }
     const isOutdented = line.left < previous.left - line.fontSize * MIN_INDENT_EM;
     const isSibling = parseMarker(previous.text) !== undefined;
@@ -115,9 +83,7 @@ function startsItem(line: Line, paragraph: Line[], isPreviousShort: boolean): bo
         (CONJUNCTION_END.test(previous.text) && parseMarker(paragraph[0].text) !== undefined);
     return (
         isUnambiguous ||
-        isPreviousShort ||
         followsItem ||
-        hasTabAfterLabel(line, label) ||
         (isOutdented && paragraph.length > 1) ||
         (isSibling && line.left <= previous.left + line.fontSize * MIN_INDENT_EM)
     );

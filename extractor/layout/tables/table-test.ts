@@ -15,6 +15,10 @@ const HEADER_WORD = /\p{L}{2}|\p{Lo}/u;
 const WORD_OR_QUANTITY = /\p{L}{3}|\p{Lo}|\d[.,]?\d/u;
 const MIN_WORD_CELL_SHARE = 0.25;
 const EQUATION_NUMBER = /^\(\d{1,2}\.\d{1,2}[a-z]?\)$/;
+const PAGE_HEADER = /^(?:pages?|seite|p[aá]gina|pg?\.?|页码?|стр\.?)$/i;
+const MAX_CONTENTS_COLUMN_COUNT = 3;
+/** A larger number is more likely a year. */
+const MAX_PAGE_NUMBER = 1500;
 
 /** Returns whether aligned text is a table, and not a list, a table of contents, formulas or the labels of a chart. */
 export function isPlausibleTable(table: Table, isRuled: boolean): boolean {
@@ -73,12 +77,17 @@ function isContents(rows: string[][]): boolean {
     ) {
         return true;
     }
+    const header = getLast(rows[0]);
+    if (header !== "" && !isPageNumber(header) && !PAGE_HEADER.test(header)) {
+        return false;
+    }
     const pageNumbers = lastTexts.map(Number).filter(Number.isInteger);
     const isAscending =
         getShare(pageNumbers, (value, index) => index === 0 || value >= pageNumbers[index - 1]) >= MIN_ASCENDING_SHARE;
     const titleColumnIndex = rows[0].length - 2;
     return (
-        rows[0].length <= 3 &&
+        rows[0].length <= MAX_CONTENTS_COLUMN_COUNT &&
+        pageNumbers.every((value) => value <= MAX_PAGE_NUMBER) &&
         getShare(lastTexts, isPageNumber) >= MIN_LABEL_SHARE &&
         isAscending &&
         !isLabelColumn(rows, titleColumnIndex, isNumericValue)

@@ -13,7 +13,7 @@ const CJK_NUMERAL = "[一二三四五六七八九十百〇零\\p{Nd}]{1,5}";
 
 /** Labels that only count when a space follows. */
 const SPACED_LABELS = [
-    "[*–—-]",
+    "[*–—−-]",
     "(?:\\d{1,2}|[A-Z])(?:\\.\\d{1,2}){1,5}\\.?",
     `\\(${ORDINAL}\\)`,
     // The lookahead excludes abbreviations and initials such as "z. B.".
