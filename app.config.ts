@@ -20,6 +20,9 @@ const DOCUMENT_TYPES = [
     { mimeType: "text/plain", uniformType: "public.plain-text" },
 ];
 
+// Android shares links and snippets as text/plain too, and those are not files.
+const SHARED_MIME_TYPES = DOCUMENT_TYPES.map(({ mimeType }) => mimeType).filter((type) => type !== "text/plain");
+
 const variantName = (process.env.APP_VARIANT ?? "production") as keyof typeof VARIANTS;
 const variant = VARIANTS[variantName];
 const isProduction = variantName === "production";
@@ -70,6 +73,7 @@ const config: ExpoConfig = {
         "expo-router",
         "expo-font",
         "expo-web-browser",
+        ["expo-sharing", { android: { enabled: true, singleShareMimeTypes: SHARED_MIME_TYPES } }],
         ["expo-dev-client", { addGeneratedScheme: !isProduction }],
         ["expo-secure-store", { configureAndroidBackup: false, faceIDPermission: false }],
         ["expo-localization", { supportedLocales: ["en", "es", "de", "fr", "zh-Hans"] }],

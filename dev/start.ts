@@ -3,6 +3,7 @@ import { networkInterfaces } from "node:os";
 import concurrently from "concurrently";
 
 import { EXPO_ENVIRONMENT } from "../scripts/expo-environment";
+import { copyTesseractAssets } from "./browser/copy-tesseract-assets";
 
 const API_PORT = process.env.PORT ?? "4000";
 const PREVIEW_PORT = process.env.PREVIEW_PORT ?? "8081";
@@ -17,6 +18,8 @@ Clearleaf
   Phone            Install the development build (docs/phone-builds.md) and enter http://${lanAddress ?? "<this computer's address>"}:${PREVIEW_PORT}
   Ctrl-C stops everything.
 `);
+
+copyTesseractAssets();
 
 const { result } = concurrently(
     [

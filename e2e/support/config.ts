@@ -1,5 +1,6 @@
 import path from "node:path";
 
+import { copyTesseractAssets } from "../../dev/browser/copy-tesseract-assets";
 import { findChromium } from "../../scripts/chromium";
 import { EXPO_ENVIRONMENT } from "../../scripts/expo-environment";
 
@@ -13,6 +14,8 @@ const PREVIEW_PORT = usesDevServers ? 8081 : 8181;
 export const API_URL = `http://localhost:${API_PORT}`;
 export const CONTROL_URL = `http://127.0.0.1:${API_PORT + 1}`;
 export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
+
+copyTesseractAssets();
 
 const webServers = [
     {

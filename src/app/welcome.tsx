@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
+import { IncomingFileNotice } from "@/components/add/IncomingFileNotice";
 import { Button } from "@/components/controls/Button";
 import { AppText } from "@/components/ui/AppText";
 import { BottomBar } from "@/components/ui/BottomBar";
@@ -38,6 +39,7 @@ export default function WelcomeScreen(): ReactNode {
                 </View>
             </ScrollView>
             <BottomBar>
+                <IncomingFileNotice />
                 {(endReason === "expired" || endReason === "deleted") && <Notice message={t(`welcome.${endReason}`)} />}
                 <SignInButton />
                 <Button variant="text" label={t("welcome.continueAsGuest")} onPress={continueAsGuest.mutate} />

@@ -5,6 +5,7 @@ import type { ApiError } from "@/models/errors";
 import type { Services } from "@/services/services";
 import { readActiveOwnerId, writeActiveOwnerId } from "@/storage/active-owner-storage";
 import { adoptDocuments } from "@/storage/document-storage";
+import { adoptScanDraft } from "@/storage/scan-draft-storage";
 import { closeStore, eraseStore, GUEST_OWNER_ID, openStore } from "@/storage/store";
 import { createConnection, type Connection } from "@/sync/connection";
 
@@ -99,7 +100,9 @@ export class SessionManager {
     private async openUserSession(userId: string, token: string): Promise<Session> {
         const { apiUrl, files } = this.services;
         const store = await openStore(userId, files);
-        await adoptDocuments(store, await openStore(GUEST_OWNER_ID, files));
+        const guestStore = await openStore(GUEST_OWNER_ID, files);
+        await adoptDocuments(store, guestStore);
+        await adoptScanDraft(store, guestStore);
         const onUnauthorized = (error: ApiError): void => {
             if (this.session.store === store) {
                 void this.endSession(error.code === "account_deleted" ? "deleted" : "expired");

@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { usePendingIntake } from "@/hooks/use-pending-intake";
 import { useActiveResultsPolling } from "@/hooks/use-result-polling";
 import { useBackgroundSync } from "@/hooks/use-sync";
 
@@ -12,6 +13,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 export default function MainLayout(): ReactNode {
     useBackgroundSync();
     useActiveResultsPolling();
+    usePendingIntake();
     const isMotionReduced = useReducedMotion();
     return <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? "fade" : "default" }} />;
 }
