@@ -52,7 +52,7 @@ function restrictLayer(directories, upperLayers) {
 
 module.exports = defineConfig([
     // The server has a configuration of its own.
-    globalIgnores(["server/", "**/dist/", "**/.expo/", "android/", "ios/", "src/api/schema.d.ts"]),
+    globalIgnores(["server/", "**/dist/", "**/.expo/", "dev/public/", "android/", "ios/", "src/api/schema.d.ts"]),
     expoConfig,
     {
         rules: {
@@ -87,6 +87,13 @@ module.exports = defineConfig([
         files: ["index.ts", "src/**"],
         ignores: TEST_FILES,
         rules: {
+            "no-restricted-syntax": [
+                "error",
+                {
+                    selector: "JSXAttribute[name.name='style'] > JSXExpressionContainer > LogicalExpression",
+                    message: "On a phone, NativeWind drops className when style is false. Pass undefined.",
+                },
+            ],
             "no-restricted-globals": ["error", ...MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE }))],
             "no-restricted-properties": [
                 "error",

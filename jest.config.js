@@ -5,7 +5,12 @@ const createProject = (platform) => ({
     testMatch: ["**/*.test.ts?(x)"],
     setupFiles: ["<rootDir>/test/mock-native-modules.js"],
     setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
-    moduleNameMapper: { "\\.(css|html)$": "<rootDir>/test/empty-module.js", "^@/(.*)$": "<rootDir>/src/$1" },
+    moduleNameMapper: {
+        "\\.(css|html)$": "<rootDir>/test/empty-module.js",
+        "^react-native-gesture-handler/ReanimatedSwipeable$":
+            "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+        "^@/(.*)$": "<rootDir>/src/$1",
+    },
     transformIgnorePatterns: [
         "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify/flash-list|standard-navigation|nativewind))",
     ],

@@ -32,7 +32,7 @@ export function SegmentedControl<Value extends string>({
                     >
                         <View
                             className={`grow items-center justify-center rounded-[11px] px-1 ${isSelected ? "bg-raised" : ""}`}
-                            style={isSelected && { boxShadow: "0 1px 3px rgba(0, 0, 0, 0.14)" }}
+                            style={isSelected ? { boxShadow: "0 1px 3px rgba(0, 0, 0, 0.14)" } : undefined}
                         >
                             <AppText
                                 variant="metaStrong"
