@@ -53,7 +53,7 @@ describe("Settings", () => {
         await chooseDefaultLanguage("German");
 
         await waitFor(() => expect(phone.server.getRequests("PATCH /me")[0].body).toEqual({ defaultLanguage: "de" }));
-        expect(await screen.findByRole("button", { name: /Translate into.*German/ })).toBeOnTheScreen();
+        await waitFor(() => expect(screen.getByRole("button", { name: "Translate into" })).toHaveTextContent(/German/));
     });
 
     it("keeps the default language and reports a failed save", async () => {
@@ -62,7 +62,9 @@ describe("Settings", () => {
         await chooseDefaultLanguage("German");
 
         expect(await screen.findByText(/can’t reach its server/)).toBeOnTheScreen();
-        expect(await screen.findByRole("button", { name: /Translate into.*English/ })).toBeOnTheScreen();
+        await waitFor(() =>
+            expect(screen.getByRole("button", { name: "Translate into" })).toHaveTextContent(/English/),
+        );
     });
 
     it("stores the chosen appearance", async () => {
