@@ -80,8 +80,7 @@ export function getScriptFont(script: string): Font | undefined {
 
 /** Returns the fonts that `text` may need, with the sans-serif first and the symbol fonts last. */
 export function listFallbackFonts(text: string): Font[] {
-    const distinctCharacters = [...new Set(text)].join("");
-    const scriptFonts = [...FONT_BY_SCRIPT.values()].filter(({ characters }) => characters.test(distinctCharacters));
+    const scriptFonts = [...FONT_BY_SCRIPT.values()].filter(({ characters }) => characters.test(text));
     return [SANS_FONT, ...scriptFonts, ...SYMBOL_FONTS];
 }
 

@@ -82,16 +82,20 @@ export async function launchChromium(config: Pick<Config, "chromiumPath">): Prom
 async function printPage(browser: Browser, source: PdfSource): Promise<Buffer> {
     const context = await browser.newContext({ javaScriptEnabled: false });
     // page.pdf() has no timeout of its own, and rejects when its context closes.
-    const timer = setTimeout(
-        () => void context.close({ reason: `Exceeded ${RENDER_TIMEOUT_MS} ms` }),
-        RENDER_TIMEOUT_MS,
-    );
+    let hasTimedOut = false;
+    const timer = setTimeout(() => {
+        hasTimedOut = true;
+        void context.close();
+    }, RENDER_TIMEOUT_MS);
     try {
         await context.route("**/*", (route) => serveResource(route, source));
         const page = await context.newPage();
         await page.goto(ORIGIN, { timeout: 0 });
         await waitForFonts(page);
         return await page.pdf({ preferCSSPageSize: true, printBackground: true, tagged: true, outline: true });
+    } catch (error) {
+        const message = `Rendering the PDF exceeded the limit of ${RENDER_TIMEOUT_MS / 1000} s.`;
+        throw hasTimedOut ? new ApiError("service_unavailable", message, { cause: error }) : error;
     } finally {
         clearTimeout(timer);
         await context.close();

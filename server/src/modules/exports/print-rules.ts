@@ -10,6 +10,8 @@ export const PRINT_RULES = `
     @bottom-center { content: counter(page) " / " counter(pages); font: 8pt var(--label-fonts); color: var(--secondary); }
 }
 @page landscape { size: A4 landscape; }
+@media screen { .row { display: none !important; } }
+@media print { .font-probe { display: none; } }
 
 * { box-sizing: border-box; margin: 0; }
 /* Most of the side margin belongs to the body, because Chromium clips whatever stands in the page's own margin. */

@@ -1,5 +1,6 @@
 import type { Section } from "../documents/schemas.js";
 import type { ResultResponse, ResultSection, SectionWarning } from "../results/schemas.js";
+import { getDistinctCharacters, renderFontProbe } from "./font-probe.js";
 import { getLabels, type Labels } from "./labels.js";
 import { html, type Markup } from "./markup.js";
 import type { PdfSource } from "./pdf-renderer.js";
@@ -37,19 +38,23 @@ export async function buildPdfSource(content: ExportContent): Promise<PdfSource>
     // The first column is the original's, so a bilingual page runs in the original's direction.
     const pageStyle = content.originalSections ? sourceStyle : targetStyle;
 
-    // The page numbers take their font and direction from the root element.
+    const styles = [...new Map([labelStyle, sourceStyle, targetStyle].map((style) => [style.script, style])).values()];
+    const header = renderHeader(layout);
+    const rows = content.kind === "summary" ? renderSummary(layout) : renderTranslation(layout);
+    const characters = getDistinctCharacters(html`${header}${rows}`.source);
+
+    // The page numbers take their font from the root element.
     const { source } = html`<!doctype html>
         <html lang="${targetStyle.language}" data-script="${labelStyle.script}">
             <meta charset="utf-8" />
             <title>${content.title} – ${labels[content.kind]}</title>
             <link rel="stylesheet" href="/styles.css" />
             <body class="${content.originalSections && "bilingual"}" ${renderStyleAttributes(pageStyle)}>
-                ${renderHeader(layout)}
-                ${content.kind === "summary" ? renderSummary(layout) : renderTranslation(layout)}
+                ${styles.map((style) => renderFontProbe(characters, style))} ${header} ${rows}
             </body>
         </html>`;
-    const scripts = [labelStyle, sourceStyle, targetStyle].map(({ script }) => script);
-    return { html: source, css: await buildStylesheet(source, scripts) };
+    const scripts = styles.map(({ script }) => script);
+    return { html: source, css: await buildStylesheet(characters, scripts) };
 }
 
 function renderHeader(layout: Layout): Markup {
