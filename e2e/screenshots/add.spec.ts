@@ -1,3 +1,5 @@
+import { gzipSync } from "node:zlib";
+
 import { connectToApi, waitForUploads } from "../support/account";
 import {
     addFile,
@@ -60,7 +62,7 @@ test("add errors", async ({ page }) => {
         [
             "unsupported",
             "Unsupported file type",
-            createFile("Slides.pdf", Buffer.alloc(4096, "\x00\x01\x02\xfe", "latin1")),
+            createFile("Letter.pdf", gzipSync(readSample("residential-lease.pdf"))),
         ],
         ["picture", "This is a picture", createFile("Notice.pdf", readSample("heating-notice.jpg"))],
         ["empty", "This file is empty", createFile("Lease.docx", "")],

@@ -1,6 +1,7 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useState } from "react";
 
 import { useIntakeJob, type IntakeJobState } from "@/hooks/use-intake-job";
+import { useOnMount } from "@/hooks/use-on-mount";
 import type { PickedFile } from "@/models/picked-file";
 import type { RecognitionScript } from "@/models/recognition-script";
 import { importFile } from "@/services/intake/import-file";
@@ -21,7 +22,7 @@ interface FileImport extends Pick<IntakeJobState, "progress" | "error" | "docume
 /** Imports `file`, starting when the caller mounts. */
 export function useFileImport(file: PickedFile): FileImport {
     const { progress, error, document, isRunning, start } = useIntakeJob();
-    const [attempt, setAttempt] = useState<{ password?: string }>({});
+    const [lastPassword, setLastPassword] = useState<string>();
     const [scriptRequest, setScriptRequest] = useState<ScriptRequest | null>(null);
 
     function requestScript(pageCount: number): Promise<RecognitionScript | null> {
@@ -34,17 +35,19 @@ export function useFileImport(file: PickedFile): FileImport {
         });
     }
 
-    const startImport = useEffectEvent((password?: string) =>
-        start((job) => importFile({ ...job, file, password, requestScript })),
-    );
-    useEffect(() => startImport(attempt.password), [attempt]);
+    function startImport(password?: string): void {
+        setLastPassword(password);
+        start((job) => importFile({ ...job, file, password, requestScript }));
+    }
+
+    useOnMount(startImport);
 
     return {
         progress,
         error,
         document,
         scriptRequest: isRunning ? scriptRequest : null,
-        retry: () => setAttempt({ ...attempt }),
-        submitPassword: (password) => setAttempt({ password }),
+        retry: () => startImport(lastPassword),
+        submitPassword: startImport,
     };
 }

@@ -36,12 +36,17 @@ export function usePageZoom(bounds: ZoomBounds, onSwipe: (pageOffset: number) =>
 
     const pinch = Gesture.Pinch()
         .onChange(({ scaleChange, focalX, focalY }) => {
+            "worklet";
             view.set(zoomView(view.get(), view.get().scale * scaleChange, { x: focalX, y: focalY }, bounds));
         })
-        .onEnd(() => scheduleOnRN(setSettledScale, view.get().scale));
+        .onEnd(() => {
+            "worklet";
+            scheduleOnRN(setSettledScale, view.get().scale);
+        });
     const pan = Gesture.Pan()
         .averageTouches(true)
         .onChange(({ changeX, changeY }) => {
+            "worklet";
             view.set(panView(view.get(), { x: changeX, y: changeY }, bounds));
         });
     const swipe = Gesture.Pan()

@@ -1,8 +1,9 @@
 import { router } from "expo-router";
-import { useEffect, useEffectEvent, useSyncExternalStore } from "react";
+import { useEffect, useSyncExternalStore } from "react";
 
 import { useOverlayState } from "@/context/overlay-context";
 import { useSession } from "@/context/session-context";
+import { useOnMount } from "@/hooks/use-on-mount";
 import { openAddScreen } from "@/hooks/use-pick-file";
 import type { PickedFile } from "@/models/picked-file";
 import { getIncomingFile, setIncomingFile, subscribeToIncomingFile } from "@/storage/picked-file-storage";
@@ -26,21 +27,17 @@ export function usePendingIntake(): void {
     const { sheet } = useOverlayState();
     const incomingFile = useIncomingFile();
 
-    const resumeScan = useEffectEvent(() => {
+    useOnMount(() => {
         if (!incomingFile) {
             resumeInterruptedScan(store).catch((error: unknown) => console.warn("Scan draft is unreadable", error));
         }
     });
-    useEffect(() => resumeScan(), []);
 
-    const addIncomingFile = useEffectEvent((file: PickedFile) => {
-        setIncomingFile(null);
-        sheet?.dismiss();
-        openAddScreen(file);
-    });
     useEffect(() => {
         if (incomingFile) {
-            addIncomingFile(incomingFile);
+            setIncomingFile(null);
+            sheet?.dismiss();
+            openAddScreen(incomingFile);
         }
-    }, [incomingFile]);
+    }, [incomingFile, sheet]);
 }

@@ -1,11 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useOverlays } from "@/context/overlay-context";
 import { useServices } from "@/context/services-context";
 import { useSession } from "@/context/session-context";
 import { useErrorReporter } from "@/hooks/use-error-reporter";
+import { useOnMount } from "@/hooks/use-on-mount";
 import { useReloadScanDraft } from "@/hooks/use-scan-draft";
 import { MAX_SCAN_PAGES, movePage, type ScanPage } from "@/models/scan-draft";
 import {
@@ -73,8 +74,7 @@ export function useScanEditor(pages: ScanPage[]): ScanEditor {
         onPageSaved: (pageId) => reloadDraft().then(() => selectPage(pageId)),
     };
 
-    const resumeInterruptedCapture = useEffectEvent(() => runEdit(() => resumeCapture(context)));
-    useEffect(() => resumeInterruptedCapture(), []);
+    useOnMount(() => runEdit(() => resumeCapture(context)));
 
     async function takePhoto(replacedPageId: string | null): Promise<SkippedPhotos | null> {
         const isGranted = await camera.requestPermission();
