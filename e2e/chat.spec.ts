@@ -7,6 +7,18 @@ async function openChat(page, file) {
     await getButton(page, "Chat").click();
 }
 
+/** Builds `turnCount` questions that precede `answer` and each have a copy of it. */
+function createEarlierTurns(answer, turnCount) {
+    return Array.from({ length: turnCount }, (_, index) => {
+        const createdAt = new Date(index * 1_000).toISOString();
+        const questionId = `question-${index}`;
+        return [
+            { ...answer, createdAt, id: questionId, role: "user", questionId: null, text: `Earlier question ${index}` },
+            { ...answer, createdAt, id: `answer-${index}`, questionId },
+        ];
+    }).flat();
+}
+
 test("check 7: a question that the document does not cover gets no citation", async ({ page }) => {
     await openChat(page, LEASES[0]);
 
@@ -46,6 +58,25 @@ test("Back from a passage returns to the same message", async ({ page }) => {
     await goBack(page);
 
     await expect.poll(() => citation.boundingBox()).toEqual(expectedBox);
+});
+
+test("a thread of 500 messages opens at its last answer and renders only what is near it", async ({ page }) => {
+    await openChat(page, LEASES[0]);
+    await page.route("**/threads/*/messages?*", async (route) => {
+        const response = await route.fetch();
+        const changes = await response.json();
+        const answer = changes.messages.find((message) => message.statements.length > 0);
+        const messages = answer ? [...createEarlierTurns(answer, 249), ...changes.messages] : changes.messages;
+        await route.fulfill({ response, json: { ...changes, messages } });
+    });
+    await askQuestion(page, "How much is the rent?");
+    await expect(getText(page, "Earlier question 248")).toBeVisible();
+    await goBack(page);
+
+    await getButton(page, "Chat").click();
+
+    await expect(getText(page, "How much is the rent?")).toBeInViewport();
+    expect(await getCitations(page).count()).toBeLessThan(30);
 });
 
 test("a question that was in flight when the app stopped can be sent with Retry", async ({ page }) => {

@@ -7,6 +7,8 @@ import { useChannel } from "@/hooks/use-channels";
 import { useDialogs } from "@/hooks/use-dialogs";
 import { useDocument } from "@/hooks/use-documents";
 import { useRecords } from "@/hooks/use-records";
+import { useRequestSync } from "@/hooks/use-sync";
+import { ApiError } from "@/models/errors";
 import { groupIntoTurns, type ChatScope, type Turn } from "@/models/message";
 import { updateThread } from "@/storage/message-storage";
 import { clearThread, pullThread } from "@/sync/thread-sync";
@@ -37,9 +39,21 @@ export function useTurns(threadId: string): Turn[] {
 /** Refreshes an open thread, and polls it while `hasPendingAnswer`. */
 export function useThreadPolling(scope: ChatScope, hasPendingAnswer: boolean): { isConnectionLost: boolean } {
     const session = useSession();
+    const requestSync = useRequestSync();
     const { isError, isPaused } = useQuery({
         queryKey: [session.store.ownerId, "thread", scope.id],
-        queryFn: () => pullThread(session, scope.id).then(() => null),
+        async queryFn() {
+            try {
+                await pullThread(session, scope.id);
+                return null;
+            } catch (error) {
+                // Another phone deleted the scope; synchronization fetches its tombstone.
+                if (error instanceof ApiError && error.code === "gone") {
+                    requestSync();
+                }
+                throw error;
+            }
+        },
         enabled: scope.isOnServer,
         networkMode: "online",
         refetchOnReconnect: true,

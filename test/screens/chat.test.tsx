@@ -204,6 +204,17 @@ describe("failures", () => {
     });
 });
 
+it("says that the Document is gone when polling finds it deleted on another phone", async () => {
+    const chat = await createChat();
+    await addTurn(chat.store, chat.id, { status: "sending" });
+    await openChat(chat);
+
+    chat.server.handlers[POLL_ROUTE] = () => createErrorResponse(410, "gone");
+    chat.server.handlers["GET /documents"] = () => ({ documents: [], deletedIds: [chat.id] });
+
+    expect(await screen.findByText("This document is gone")).toBeOnTheScreen();
+});
+
 describe("offline", () => {
     it("shows the history under a banner and disables Send", async () => {
         const chat = await createChat({ network: createTestNetwork(false) });

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { Keyboard, Pressable, View } from "react-native";
 
 import { formatCitationLocation } from "@/components/chat/citation-label";
 import { AppText } from "@/components/ui/AppText";
@@ -20,6 +20,11 @@ export function CitationChip({ citation }: { citation: Citation }): ReactNode {
     const { documentId, sectionOrder, quote, isVerified } = citation;
     const document = useDocument(documentId);
     const location = formatCitationLocation(citation);
+
+    function openCitedPassage(): void {
+        Keyboard.dismiss();
+        openPassage(documentId, sectionOrder, isVerified ? quote : undefined);
+    }
 
     if (!document) {
         return (
@@ -47,7 +52,7 @@ export function CitationChip({ citation }: { citation: Citation }): ReactNode {
                 title: document.title,
                 location,
             })}
-            onPress={() => openPassage(documentId, sectionOrder, isVerified ? quote : undefined)}
+            onPress={openCitedPassage}
             className={`${TARGET_CLASS_NAME} active:opacity-60`}
         >
             <View className={`${CHIP_CLASS_NAME} ${isVerified ? "bg-primary-container" : "bg-warning-container"}`}>

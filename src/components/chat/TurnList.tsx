@@ -18,6 +18,7 @@ export function TurnList({ turns, ...context }: TurnContext & { turns: Turn[] })
     const listRef = useRef<FlashListRef<Turn>>(null);
     const heightRef = useRef(0);
     const [initialIndex] = useState(turns.length - 1);
+    const [isLoaded, setIsLoaded] = useState(false);
     const [isNearEnd, setIsNearEnd] = useState(true);
 
     const lastTurn = turns.at(-1);
@@ -29,10 +30,13 @@ export function TurnList({ turns, ...context }: TurnContext & { turns: Turn[] })
         }
     });
     useEffect(() => {
+        if (!isLoaded) {
+            return;
+        }
         // The list positions a changed row only after it has measured it.
         const frameId = requestAnimationFrame(() => revealLastTurn());
         return () => cancelAnimationFrame(frameId);
-    }, [lastTurn?.question.id, lastTurn?.answer?.status]);
+    }, [isLoaded, lastTurn?.question.id, lastTurn?.answer?.status]);
 
     function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
         const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
@@ -54,6 +58,7 @@ export function TurnList({ turns, ...context }: TurnContext & { turns: Turn[] })
                 keyExtractor={(turn) => turn.question.id}
                 renderItem={({ item }) => <TurnRow turn={item} {...context} />}
                 initialScrollIndex={initialIndex}
+                onLoad={() => setIsLoaded(true)}
                 onScroll={handleScroll}
                 keyboardDismissMode="on-drag"
                 keyboardShouldPersistTaps="handled"
