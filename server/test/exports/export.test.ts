@@ -5,7 +5,7 @@ import { User } from "../../src/modules/account/model.js";
 import { startFakeGemini } from "../fake-gemini/index.js";
 import { buildSections, createDocument, createUser } from "../support/factories.js";
 import { startTestServer } from "../support/test-server.js";
-import { readPages } from "./pdf-text.js";
+import { readPages } from "./read-pdf.js";
 
 const gemini = await startFakeGemini();
 const server = await startTestServer({ env: { GEMINI_BASE_URL: gemini.url }, withWorkers: true });

@@ -4,7 +4,7 @@ import { loadDevEnvironment } from "../../dev/environment.js";
 import { launchChromium, PdfRenderer } from "../../src/modules/exports/pdf-renderer.js";
 import { buildPdfSource } from "../../src/modules/exports/result-html.js";
 import { buildContent } from "./build-content.js";
-import { readPages } from "./pdf-text.js";
+import { readPages } from "./read-pdf.js";
 
 const loadSource = () => buildPdfSource(buildContent(["Miete"]));
 const loadForever = () => new Promise<never>(() => undefined);

@@ -1,17 +1,16 @@
-import { getDocumentProxy } from "unpdf";
 import { afterAll, describe, expect, it } from "vitest";
 import { loadDevEnvironment } from "../../dev/environment.js";
 import { PdfRenderer } from "../../src/modules/exports/pdf-renderer.js";
 import { buildPdfSource, type ExportContent } from "../../src/modules/exports/result-html.js";
 import { buildContent } from "./build-content.js";
-import { readPages } from "./pdf-text.js";
+import { parsePdf, readPages } from "./read-pdf.js";
 
 const renderer = new PdfRenderer({ chromiumPath: loadDevEnvironment().CHROMIUM_PATH, exportConcurrency: 1 });
 afterAll(() => renderer.close());
 
 const render = (content: ExportContent) => renderer.render(() => buildPdfSource(content));
 const renderText = async (content: ExportContent) => (await readPages(await render(content))).join(" ");
-const openPdf = async (content: ExportContent) => getDocumentProxy(new Uint8Array(await render(content)));
+const openPdf = async (content: ExportContent) => parsePdf(await render(content));
 
 function buildLongTable() {
     const rows = Array.from({ length: 50 }, (_value, index) => [`Item ${index}`, "5"]);
@@ -22,7 +21,7 @@ function buildLongTable() {
 async function getHorizontalPosition(content: ExportContent, text: string) {
     const page = await (await openPdf(content)).getPage(1);
     const { items } = await page.getTextContent();
-    const item = items.filter((candidate) => "str" in candidate).find(({ str }) => str.includes(text));
+    const item = items.find(({ str }) => str.includes(text));
     return Number(item?.transform[4]) / page.getViewport({ scale: 1 }).width;
 }
 
