@@ -5,7 +5,7 @@ import type { Environment } from "../src/config.js";
 
 function readEnvironmentFile(relativePath: string): Environment {
     const filePath = path.join(import.meta.dirname, relativePath);
-    return existsSync(filePath) ? (parseEnv(readFileSync(filePath, "utf8")) as Environment) : {};
+    return existsSync(filePath) ? parseEnv(readFileSync(filePath, "utf8")) : {};
 }
 
 /** Returns the process's environment, completed from `server/.env` and then from the committed defaults. */

@@ -1,5 +1,6 @@
-import { writeFile } from "node:fs/promises";
+import { readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
+import { parseArgs } from "node:util";
 import { buildApp } from "../src/app.js";
 import { loadConfig } from "../src/config.js";
 import { createContext } from "../src/context.js";
@@ -15,5 +16,13 @@ const config = loadConfig({
     STORAGE_DIRECTORY: "unused",
 });
 const app = await buildApp(createContext(config));
-await writeFile(OUTPUT_PATH, `${JSON.stringify(app.swagger(), null, 2)}\n`);
+const specification = `${JSON.stringify(app.swagger(), null, 2)}\n`;
 await app.close();
+
+const { values: options } = parseArgs({ options: { check: { type: "boolean" } } });
+if (!options.check) {
+    await writeFile(OUTPUT_PATH, specification);
+} else if ((await readFile(OUTPUT_PATH, "utf8")) !== specification) {
+    console.error('openapi.json does not match the route schemas: run "npm run generate:api" in the project root.');
+    process.exitCode = 1;
+}

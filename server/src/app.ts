@@ -21,6 +21,21 @@ const CONTENT_SECURITY_POLICY = {
     frameAncestors: ["'none'"],
 };
 
+/** Closes the connection of a request that is in progress at shutdown, as keep-alive would otherwise delay the exit. */
+function closeConnectionsOnShutdown(app: App): void {
+    let isClosing = false;
+    app.addHook("preClose", (done) => {
+        isClosing = true;
+        done();
+    });
+    app.addHook("onSend", (_request, reply, _payload, done) => {
+        if (isClosing) {
+            reply.header("connection", "close");
+        }
+        done();
+    });
+}
+
 /** Builds the HTTP API without listening or connecting to anything. */
 export async function buildApp(context: AppContext): Promise<App> {
     const { corsOrigins, trustedProxies } = context.config.http;
@@ -50,7 +65,8 @@ export async function buildApp(context: AppContext): Promise<App> {
     await registerOpenApi(app);
     registerErrorHandlers(app);
     registerJsonParser(app);
-    registerAuthentication(app);
+    registerAuthentication(app, context);
+    closeConnectionsOnShutdown(app);
 
     for (const { registerRoutes } of modules) {
         await app.register((scope: App, _options, done) => {

@@ -1,4 +1,3 @@
-import closeWithGrace from "close-with-grace";
 import { loadConfig } from "./config.js";
 import { createContext, type AppContext } from "./context.js";
 import { ConfigurationError } from "./errors.js";
@@ -26,11 +25,38 @@ export async function createProductionContext(): Promise<AppContext> {
     return context;
 }
 
-/** Calls `stop` and closes the database on a termination signal or an uncaught error, then exits. */
+/**
+ * Calls `stop` and closes the database on SIGINT, SIGTERM or an uncaught error, then exits. Later signals are ignored,
+ * because a process under npm receives each one twice: from its process group and forwarded by npm.
+ */
 export function stopOnShutdown({ logger, database }: AppContext, stop: () => Promise<unknown>): void {
-    closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
-        logger[err ? "error" : "info"]({ err, signal }, "Shutting down");
-        await stop();
-        await database.close();
+    let isStopping = false;
+
+    function exitWithError(error: unknown): never {
+        logger.error({ err: error }, "Shutdown failed");
+        process.exit(1);
+    }
+
+    function shutDown(): void {
+        if (isStopping) {
+            return;
+        }
+        isStopping = true;
+        logger.info("Shutting down");
+        setTimeout(
+            () => exitWithError(new Error(`Still running after ${SHUTDOWN_TIMEOUT_MS} ms`)),
+            SHUTDOWN_TIMEOUT_MS,
+        );
+        stop()
+            .then(() => database.close())
+            .then(() => process.exit(), exitWithError);
+    }
+
+    process.on("SIGINT", shutDown);
+    process.on("SIGTERM", shutDown);
+    process.on("uncaughtException", (error) => {
+        logger.error({ err: error }, "Uncaught error");
+        process.exitCode = 1;
+        shutDown();
     });
 }

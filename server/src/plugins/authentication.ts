@@ -1,3 +1,4 @@
+import type { AppContext } from "../context.js";
 import { ApiError } from "../errors.js";
 import type { App } from "../module.js";
 import type { User } from "../modules/account/model.js";
@@ -23,13 +24,13 @@ export function parseBearerToken(header: string | undefined): string {
 }
 
 /** Requires a valid session on every route that is not public, before its body is read. */
-export function registerAuthentication(app: App): void {
+export function registerAuthentication(app: App, { database }: AppContext): void {
     app.decorateRequest("user");
     app.addHook("onRequest", async (request, reply) => {
         reply.header("cache-control", "no-store");
         if (request.is404 || request.routeOptions.schema?.security?.length === 0) {
             return;
         }
-        request.user = await authenticateToken(parseBearerToken(request.headers.authorization));
+        request.user = await authenticateToken(database, parseBearerToken(request.headers.authorization));
     });
 }

@@ -13,7 +13,10 @@ export function createDatabase(config: DatabaseConfig): Sequelize {
     const database = new Sequelize(config.url, {
         logging: false,
         define: { underscored: true, timestamps: false },
-        pool: { max: config.poolSize, acquire: POOL_ACQUIRE_TIMEOUT_MS },
+        // Reads outside a transaction get half of the connections, to the same server, so that no poll waits for a
+        // connection behind a burst of uploads.
+        replication: { read: [{}], write: {} },
+        pool: { max: Math.ceil(config.poolSize / 2), acquire: POOL_ACQUIRE_TIMEOUT_MS },
         dialectOptions: {
             keepAlive: true,
             connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,

@@ -44,7 +44,7 @@ function buildEnvironment(storageDirectory: string): Environment {
     const databaseName = `clearleaf_test_${randomBytes(6).toString("hex")}`;
     return {
         DATABASE_URL: replaceDatabaseName(loadDatabaseConfig(devEnvironment).url, databaseName),
-        DATABASE_POOL_SIZE: "5",
+        DATABASE_POOL_SIZE: "6",
         STORAGE_DIRECTORY: storageDirectory,
         GEMINI_API_KEY: "test-key",
         GEMINI_RETRY_DELAY_MS: "50",

@@ -4,16 +4,13 @@ import {
     type CreationOptional,
     type InferAttributes,
     type InferCreationAttributes,
-    type NonAttribute,
     type Sequelize,
 } from "sequelize";
-import { User } from "../account/model.js";
 
 export class Session extends Model<InferAttributes<Session>, InferCreationAttributes<Session>> {
     declare tokenHash: string;
     declare userId: string;
     declare expiresAt: Date;
-    declare user: NonAttribute<User>;
 }
 
 /** A token of a deleted account, kept so that its other phones learn of the deletion. */
@@ -41,7 +38,7 @@ export function initAuthModels(sequelize: Sequelize): void {
         { tokenHash: { type: DataTypes.TEXT, primaryKey: true }, userId: DataTypes.UUID, expiresAt: DataTypes.DATE },
         { sequelize, tableName: "sessions" },
     );
-    Session.belongsTo(User, { as: "user", foreignKey: "userId" });
+
     RevokedToken.init(
         { tokenHash: { type: DataTypes.TEXT, primaryKey: true }, expiresAt: DataTypes.DATE },
         { sequelize, tableName: "revoked_tokens" },

@@ -1,9 +1,9 @@
 import { randomBytes } from "node:crypto";
 import { addDays } from "date-fns/addDays";
-import { Op, type Transaction } from "sequelize";
+import { Op, type Sequelize, type Transaction } from "sequelize";
 import { ApiError } from "../../errors.js";
 import { computeHash } from "../../hash.js";
-import type { User } from "../account/model.js";
+import { User } from "../account/model.js";
 import { RevokedToken, Session, SignInAttempt } from "./model.js";
 
 const TOKEN_BYTES = 32;
@@ -23,11 +23,24 @@ export async function createSession(userId: string, transaction?: Transaction): 
     return token;
 }
 
+/** Runs on every request, so it is plain SQL: the same query through `include` takes twice the CPU time. */
+async function findSession(
+    database: Sequelize,
+    tokenHash: string,
+): Promise<{ user: User; expiresAt: Date } | undefined> {
+    const user = await database.query(
+        `SELECT users.*, sessions.expires_at AS "sessionExpiresAt"
+         FROM sessions JOIN users ON users.id = sessions.user_id WHERE token_hash = $1`,
+        { model: User, mapToModel: true, plain: true, bind: [tokenHash] },
+    );
+    return user ? { user, expiresAt: user.get("sessionExpiresAt") as Date } : undefined;
+}
+
 /** Returns the user of a bearer token, and extends its session at most once a day. */
-export async function authenticateToken(token: string): Promise<User> {
+export async function authenticateToken(database: Sequelize, token: string): Promise<User> {
     const now = new Date();
     const tokenHash = computeHash(token);
-    const session = await Session.findByPk(tokenHash, { include: "user" });
+    const session = await findSession(database, tokenHash);
     if (!session && (await RevokedToken.findByPk(tokenHash))) {
         throw new ApiError("account_deleted", "The account was deleted.");
     }
@@ -35,7 +48,7 @@ export async function authenticateToken(token: string): Promise<User> {
         throw new ApiError("unauthorized", "The bearer token is unknown or has expired.");
     }
     if (session.expiresAt < addDays(now, SESSION_LIFETIME_DAYS - 1)) {
-        await session.update({ expiresAt: addDays(now, SESSION_LIFETIME_DAYS) });
+        await Session.update({ expiresAt: addDays(now, SESSION_LIFETIME_DAYS) }, { where: { tokenHash } });
     }
     return session.user;
 }

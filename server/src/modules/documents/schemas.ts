@@ -3,7 +3,7 @@ import { languageTagSchema } from "../../languages.js";
 import { idSchema, MAX_INTEGER, timestampSchema } from "../../schemas.js";
 
 const MAX_TITLE_LENGTH = 120;
-const MAX_MARKER_LENGTH = 500;
+const MAX_MARKER_LENGTH = 100;
 const EARLIEST_CREATION_DATE = new Date("1970-01-01T00:00:00Z");
 
 const sourceTypeSchema = z.enum(["pdf", "doc", "docx", "txt", "scan"]).meta({ id: "SourceType" });
