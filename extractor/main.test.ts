@@ -3,7 +3,7 @@ import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import { afterAll, beforeAll, describe, expect, it, vi } from "vitest";
 import { type ChromiumExtractor, createBufferSource, launchChromiumExtractor } from "../scripts/chromium-extractor";
-import type { ExtractFileOptions, PageToRecognize, RecognizedPage } from "../src/services/extractor/extractor";
+import type { ExtractFileOptions, RecognizedPage } from "../src/services/extractor/extractor";
 import { createDoc } from "./testing/doc-factory";
 import { createDocx, createParagraph } from "./testing/docx-factory";
 import { toOutline } from "./testing/outline";
@@ -33,7 +33,7 @@ function getOpenPage() {
 
 beforeAll(async () => {
     chromium = await launchChromiumExtractor();
-    const page = await chromium.browser.newPage({ viewport: { width: 300, height: 400 } });
+    const page = await chromium.browser.newPage({ viewport: { width: 600, height: 800 } });
     jpeg = new Uint8Array(await page.screenshot({ type: "jpeg" }));
     await page.close();
 });
@@ -110,7 +110,7 @@ describe("passwords", () => {
 
 describe("pages without text", () => {
     it("recognizes an image-only page between text pages", async () => {
-        const recognizePage = vi.fn(async (_: PageToRecognize) => createRecognizedPage(SCANNED_SENTENCE));
+        const recognizePage = vi.fn(async () => createRecognizedPage(SCANNED_SENTENCE));
         const document = await extractBytes(await createPdf([SENTENCE, jpeg, "Keys are returned."]), { recognizePage });
         expect(document.sections.find((section) => section.text === SCANNED_SENTENCE)?.page).toBe(2);
         expect(document.unreadablePages).toEqual([]);
@@ -155,6 +155,10 @@ describe("scans and page images", () => {
 describe("failures", () => {
     it.each([
         ["truncated_file", async () => (await createPdf([SENTENCE])).slice(0, 300)],
+        [
+            "truncated_file",
+            async () => Buffer.concat([await createPdf([SENTENCE]), Buffer.from("9 0 obj 1 endobj 10 0")]),
+        ],
         ["malformed_file", () => Buffer.from("%PDF-1.7\nnothing\n%%EOF")],
         ["malformed_file", () => createDocx("<w:p>")],
         ["empty_file", () => new Uint8Array()],

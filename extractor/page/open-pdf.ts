@@ -8,7 +8,13 @@ import {
 import { ExtractionError } from "../errors";
 import { readResource, startWorker } from "./resources";
 
-const TRAILER_LENGTH = 1024;
+/** Allows for what some servers and mail programs append to a PDF. */
+const TAIL_SIZE_BYTES = 256 * 1024;
+/** pdf.js decodes every image of a page whose ruling lines are read. Bitmap glyphs stay below this size. */
+const MAX_READ_IMAGE_PIXEL_COUNT = 250_000;
+
+/** A PDF that is opened for reading omits its large images. */
+export type PdfPurpose = "reading" | "rendering";
 
 class CMapReaderFactory {
     async fetch({ name }: { name: string }): Promise<{ cMapData: Uint8Array; isCompressed: boolean }> {
@@ -31,13 +37,16 @@ class WasmFactory {
 let worker: PDFWorker | undefined;
 
 /** Opens a PDF with the page's embedded resources; `bytes` is transferred to the pdf.js worker and becomes empty. */
-export async function openPdf(bytes: Uint8Array, password?: string): Promise<PDFDocumentProxy> {
-    const isTruncated = !new TextDecoder("latin1").decode(bytes.subarray(-TRAILER_LENGTH)).includes("%%EOF");
+export async function openPdf(bytes: Uint8Array, purpose: PdfPurpose, password?: string): Promise<PDFDocumentProxy> {
+    if (isTruncated(bytes)) {
+        throw new ExtractionError("truncated_file", "The PDF has no trailer after its last object");
+    }
     worker ??= PDFWorker.create({ port: startWorker("pdf-worker.js"), verbosity: VerbosityLevel.ERRORS });
     const loadingTask = getDocument({
         data: bytes,
         password,
         worker,
+        maxImageSize: purpose === "reading" ? MAX_READ_IMAGE_PIXEL_COUNT : -1,
         isEvalSupported: false,
         useWorkerFetch: false,
         useSystemFonts: false,
@@ -50,13 +59,21 @@ export async function openPdf(bytes: Uint8Array, password?: string): Promise<PDF
         return await loadingTask.promise;
     } catch (error) {
         await loadingTask.destroy();
-        throw convertOpenError(error as Error & { code?: number }, isTruncated);
+        throw convertOpenError(error as Error & { code?: number });
     }
 }
 
-function convertOpenError(error: Error & { code?: number }, isTruncated: boolean): ExtractionError {
+/** pdf.js opens some files that are cut off, and gives the missing pages as blank ones. */
+function isTruncated(bytes: Uint8Array): boolean {
+    const end = bytes.findLastIndex((byte) => byte !== 0) + 1;
+    const tail = new TextDecoder("latin1").decode(bytes.subarray(Math.max(0, end - TAIL_SIZE_BYTES), end));
+    const trailerIndex = Math.max(...["trailer", "startxref", "%%EOF"].map((keyword) => tail.lastIndexOf(keyword)));
+    return trailerIndex <= tail.lastIndexOf("endobj");
+}
+
+function convertOpenError(error: Error & { code?: number }): ExtractionError {
     if (error.name !== "PasswordException") {
-        return new ExtractionError(isTruncated ? "truncated_file" : "malformed_file", error.message);
+        return new ExtractionError("malformed_file", error.message);
     }
     const isWrongPassword = error.code === PasswordResponses.INCORRECT_PASSWORD;
     return new ExtractionError(isWrongPassword ? "wrong_password" : "password_required", error.message);

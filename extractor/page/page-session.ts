@@ -9,14 +9,14 @@ import { readPdfPages } from "../pdf/read-pdf-pages";
 import type { PageMethods, PageParams, PageResult, ReadingProgress, RenderedPage } from "../protocol";
 import type { ExtractedDocument, ParsedDocument } from "../sections";
 import { createScanPdf } from "./create-scan-pdf";
-import { openPdf } from "./open-pdf";
+import { openPdf, type PdfPurpose } from "./open-pdf";
 import { parseInWorker } from "./parse-in-worker";
 import { renderPdfPage } from "./render-pdf-page";
 import { decodeBase64 } from "./resources";
 
 interface CurrentFile {
     bytes: Uint8Array<ArrayBuffer>;
-    pdf?: PDFDocumentProxy;
+    openedPdf?: { pdf: PDFDocumentProxy; purpose: PdfPurpose; password?: string };
     /** What `readDocument` read from a PDF. */
     pdfContent?: Awaited<ReturnType<typeof readPdfPages>>;
     /** What `readDocument` read from a Word or text file. */
@@ -30,7 +30,7 @@ export class PageSession implements PageMethods {
     constructor(private readonly onProgress: (progress: ReadingProgress) => void) {}
 
     async createFile({ sizeBytes }: PageParams<"createFile">): Promise<void> {
-        await this.file.pdf?.destroy();
+        await this.file.openedPdf?.pdf.destroy();
         this.file = { bytes: new Uint8Array(sizeBytes) };
     }
 
@@ -46,7 +46,7 @@ export class PageSession implements PageMethods {
             );
             return { pageNumbersToRecognize: [] };
         }
-        const pdf = await this.getPdf(password);
+        const pdf = await this.getPdf("reading", password);
         assertWithinLimit("page_count", pdf.numPages);
         try {
             this.file.pdfContent = await readPdfPages(pdf, (completedCount) =>
@@ -59,7 +59,7 @@ export class PageSession implements PageMethods {
     }
 
     async renderPage({ pageNumber, width, password }: PageParams<"renderPage">): Promise<RenderedPage> {
-        const pdf = await this.getPdf(password);
+        const pdf = await this.getPdf("rendering", password);
         try {
             return { ...(await renderPdfPage(pdf, pageNumber, width)), pageCount: pdf.numPages };
         } catch (error) {
@@ -106,9 +106,17 @@ export class PageSession implements PageMethods {
         }
     }
 
-    private async getPdf(password?: string): Promise<PDFDocumentProxy> {
-        this.file.pdf ??= await openPdf(this.file.bytes, password);
-        return this.file.pdf;
+    /** Opens the current file, or opens it again if it is open for the other purpose. */
+    private async getPdf(purpose: PdfPurpose, password = this.file.openedPdf?.password): Promise<PDFDocumentProxy> {
+        const { openedPdf } = this.file;
+        if (openedPdf?.purpose === purpose) {
+            return openedPdf.pdf;
+        }
+        const bytes = openedPdf ? await openedPdf.pdf.getData() : this.file.bytes;
+        await openedPdf?.pdf.destroy();
+        const pdf = await openPdf(bytes, purpose, password);
+        this.file.openedPdf = { pdf, purpose, password };
+        return pdf;
     }
 
     private getPdfContent(): NonNullable<CurrentFile["pdfContent"]> {

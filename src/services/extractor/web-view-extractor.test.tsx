@@ -7,8 +7,8 @@ jest.mock("expo-asset", () => ({
     Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: "file:///extractor.html" }) }) },
 }));
 jest.mock("react-native-webview", () => {
-    const { useImperativeHandle } = require("react");
-    const { View } = require("react-native");
+    const { useImperativeHandle } = jest.requireActual("react");
+    const { View } = jest.requireActual("react-native");
     return {
         WebView: ({ ref, ...props }: { ref: unknown }) => {
             useImperativeHandle(ref, () => ({ postMessage: mockPostMessage }));
