@@ -1,7 +1,7 @@
 import { isLine, type PageItem } from "../blocks";
 import { getLast, getMedian, groupBy, splitIntoRuns } from "../collections";
 import { getBounds, getCenterX, getCenterY, getArea } from "../geometry";
-import { areTextColumns } from "./column-test";
+import { areTextColumns } from "./text-columns";
 import { isSameLine } from "./lines";
 
 /** An empty vertical channel, with the items beside it. */

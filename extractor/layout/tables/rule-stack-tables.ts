@@ -6,7 +6,7 @@ import { buildFragments, groupIntoLines, isSameLine, type Line } from "../page/l
 import { startsCaption } from "../text/text-patterns";
 import { buildAlignedTable, splitIntoCellFragments } from "./aligned-tables";
 import { getRulingBounds, type Ruling } from "./rulings";
-import { isPlausibleTable } from "./table-test";
+import { isPlausibleTable } from "./table-plausibility";
 
 /** The text between two consecutive rules. */
 interface Band extends Box {

@@ -7,7 +7,7 @@ import { findGridLineAreas, findRuleStackTables } from "./rule-stack-tables";
 import { findConnectedRulings, getRulingBounds, type RulingSet } from "./rulings";
 import { splitSpansAtRulings } from "./split-spans";
 import { getSourceIndexes } from "./table-cells";
-import { isChartLike } from "./table-test";
+import { isChartLike } from "./table-plausibility";
 
 export interface RuledTables {
     tables: Table[];

@@ -6,7 +6,7 @@ import { isMarkerOnly } from "../text/list-markers";
 import { isNumericValue, startsCaption } from "../text/text-patterns";
 import { buildAlignedTable, splitIntoCellFragments } from "./aligned-tables";
 import type { Ruling } from "./rulings";
-import { isPlausibleTable } from "./table-test";
+import { isPlausibleTable } from "./table-plausibility";
 
 const MAX_ROW_GAP_EM = 2.5;
 /** A cell can wrap over this many lines that have no other cell. */

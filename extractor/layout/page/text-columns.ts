@@ -25,6 +25,7 @@ const MIN_ALIGNED_LINE_SHARE = 0.75;
 /** Two sides without prose, such as two charts, are columns from this many lines each. */
 const MIN_LABEL_COLUMN_LINE_COUNT = 5;
 const MIN_FRAGMENT_COUNT = 3;
+const MIN_FULL_COLUMN_LENGTH_RATIO = 3;
 
 /** Returns whether the items on both sides of a gutter are read one side after the other, and not row by row. */
 export function areTextColumns(leftItems: PageItem[], rightItems: PageItem[]): boolean {
@@ -47,7 +48,10 @@ export function areTextColumns(leftItems: PageItem[], rightItems: PageItem[]): b
         // A table changes sides once per cell; a source that ignores columns changes sides on every line.
         return hasLongProse && changeCount >= lineCount && sides.every(fillsItsWidth);
     }
-    if (hasLongProse || (sides.every(isProse) && lineCount > 1)) {
+    // The last column of a text can be as short as one line.
+    const isRemainder =
+        changeCount === 1 && isProse(longer) && longer.proseCount >= lineCount * MIN_FULL_COLUMN_LENGTH_RATIO;
+    if (hasLongProse || isRemainder || (sides.every(isProse) && lineCount > 1)) {
         return true;
     }
     const alignedShare = getShare(shorter.lines, (line) => longer.lines.some((other) => sharesBaseline(line, other)));
