@@ -1,5 +1,13 @@
 import { addFile, continueAsGuest, expect, getButton, getText, signIn, test } from "../support/app";
-import { addFiles, askQuestion, createChannel, getCitations, getQuestionInput, LEASES } from "../support/chat";
+import {
+    addFiles,
+    askQuestion,
+    createChannel,
+    createLease,
+    getCitations,
+    getQuestionInput,
+    LEASES,
+} from "../support/chat";
 import { captureScreen } from "./capture";
 
 const POLL_URL = "**/threads/*/messages?*";
@@ -92,6 +100,23 @@ test("a Channel's chat", async ({ page }) => {
     await page.goto(chatUrl);
     await expect(getText(page, /needs at least 2 documents/)).toBeVisible();
     await captureScreen(page, "chat-too-few-documents");
+});
+
+test("a chat with long and right-to-left text", async ({ page }) => {
+    const title = "Framework agreement on the maintenance of lifts, heating and fire safety equipment";
+    await signIn(page);
+    await addFile(page, createLease(title, 300, "The lift is inspected every year."));
+    await getButton(page, "Chat").click();
+    await rewriteAnswers(page, (answer) => ({
+        ...answer,
+        statements: answer.statements.flatMap(({ text, citations: [citation] }) => [
+            { text: "يتم فحص المصعد مرة كل عام على نفقة المالك، ويجب إبلاغ المستأجر مسبقًا.", citations: [citation] },
+            ...Array(6).fill({ text: `${text} `.repeat(4), citations: [citation, { ...citation, isVerified: false }] }),
+        ]),
+    }));
+    await askQuestion(page, "When is the lift inspected?");
+    await expect(getCitations(page).first()).toBeInViewport();
+    await captureScreen(page, "chat-long-text", { isMain: true });
 });
 
 test("a chat beyond the quota", async ({ page }) => {

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type LayoutChangeEvent, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
@@ -17,26 +17,29 @@ export function TurnList({ turns, ...context }: TurnContext & { turns: Turn[] })
     const animated = !useReducedMotion();
     const listRef = useRef<FlashListRef<Turn>>(null);
     const heightRef = useRef(0);
+    const lastTurnKeyRef = useRef<string | null>(null);
     const [initialIndex] = useState(turns.length - 1);
     const [isLoaded, setIsLoaded] = useState(false);
     const [isNearEnd, setIsNearEnd] = useState(true);
 
+    const lastIndex = turns.length - 1;
     const lastTurn = turns.at(-1);
-    const isSendingLastQuestion = context.questions.sendingIds.some((id) => id === lastTurn?.question.id);
-    // Scrolling to the question, not to the end, shows a long answer from its first line.
-    const revealLastTurn = useEffectEvent(() => {
-        if (isNearEnd || isSendingLastQuestion) {
-            void listRef.current?.scrollToIndex({ index: turns.length - 1, animated });
-        }
-    });
+    const lastTurnKey = `${lastTurn?.question.id}:${lastTurn?.answer?.status}`;
+    const shouldFollow = isNearEnd || context.questions.sendingIds.some((id) => id === lastTurn?.question.id);
     useEffect(() => {
-        if (!isLoaded) {
+        const previousKey = lastTurnKeyRef.current;
+        if (!isLoaded || previousKey === lastTurnKey) {
             return;
         }
-        // The list positions a changed row only after it has measured it.
-        const frameId = requestAnimationFrame(() => revealLastTurn());
-        return () => cancelAnimationFrame(frameId);
-    }, [isLoaded, lastTurn?.question.id, lastTurn?.answer?.status]);
+        lastTurnKeyRef.current = lastTurnKey;
+        // `initialScrollIndex` lands by estimated heights, so the first position is corrected too.
+        const isFirstPosition = previousKey === null;
+        if (isFirstPosition || shouldFollow) {
+            // Scrolling to the question, not to the end, shows a long answer from its first line.
+            const target = { index: lastIndex, animated: animated && !isFirstPosition };
+            requestAnimationFrame(() => listRef.current?.scrollToIndex(target));
+        }
+    }, [isLoaded, lastTurnKey, lastIndex, shouldFollow, animated]);
 
     function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
         const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
