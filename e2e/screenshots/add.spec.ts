@@ -94,7 +94,7 @@ test("add password", async ({ page }) => {
 test("add picture pages", async ({ page }) => {
     await continueAsGuest(page);
     await pickFile(page, await createMixedPdf({ textPageCount: 1, photoPageCount: 3 }));
-    await expect(getText(page, "3 pages need scanning")).toBeVisible();
+    await expect(getText(page, "3 pages need text recognition")).toBeVisible();
     await captureScreen(page, "add-picture-pages", { isMain: true });
     await changeScanLanguage(page, "Arabic");
     await captureScreen(page, "add-picture-pages-unreadable", { isMain: true });
@@ -116,7 +116,7 @@ test("original pages", async ({ page, secondPage }) => {
     await signIn(secondPage, { email });
     await getText(secondPage, "residential-lease").click();
     await openOriginal(secondPage);
-    await expect(getText(secondPage, "The original isn’t on this phone yet")).toBeVisible();
+    await expect(getText(secondPage, "Original not downloaded")).toBeVisible();
     await captureScreen(secondPage, "original-offline");
 
     await secondPage.route(

@@ -51,6 +51,9 @@ test("scan with pages", async ({ page, context }) => {
     await captureScreen(page, "scan-progress");
     await getButton(page, "Cancel").click();
 
+    await changeScanLanguage(page, "Greek");
+    await captureScreen(page, "scan-pages-unreadable-language");
+
     // The preview's recognizer fails on any script but Latin.
     await changeScanLanguage(page, "Japanese");
     await getButton(page, "Done").click();

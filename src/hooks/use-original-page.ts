@@ -1,15 +1,13 @@
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { useServices } from "@/context/services-context";
 import { useSession } from "@/context/session-context";
 import type { RenderedPage } from "@/services/extractor/extractor";
 import { downloadOriginal } from "@/sync/document-download";
 
-/** Pixels for each screen pixel, so that a zoomed page stays sharp. */
-const OVERSAMPLING_FACTOR = 2;
-const MAX_WIDTH_PIXELS = 2000;
+/** About twice a phone's screen, so that a zoomed page stays sharp. */
+const PAGE_WIDTH_PIXELS = 2000;
 /** Long enough to turn back a page without rendering it again. */
 const PAGE_CACHE_TIME_MS = 10_000;
 
@@ -24,9 +22,7 @@ interface OriginalPage {
 export function useOriginalPage(documentId: string, pageNumber: number): OriginalPage {
     const session = useSession();
     const { extractor } = useServices();
-    const screen = useWindowDimensions();
     const [password, setPassword] = useState<string>();
-    const width = Math.min(Math.round(screen.width * screen.scale * OVERSAMPLING_FACTOR), MAX_WIDTH_PIXELS);
 
     // The extractor receives the file again whenever the source object changes, so it is opened once.
     const source = useQuery({
@@ -38,9 +34,10 @@ export function useOriginalPage(documentId: string, pageNumber: number): Origina
     });
     const openedSource = source.data;
     const page = useQuery({
-        queryKey: [session.store.ownerId, "original-page", documentId, pageNumber, width, password],
+        queryKey: [session.store.ownerId, "original-page", documentId, pageNumber, password],
         queryFn: openedSource
-            ? ({ signal }) => extractor.renderPage(openedSource, pageNumber, { width, password, signal })
+            ? ({ signal }) =>
+                  extractor.renderPage(openedSource, pageNumber, { width: PAGE_WIDTH_PIXELS, password, signal })
             : skipToken,
         staleTime: Infinity,
         gcTime: PAGE_CACHE_TIME_MS,

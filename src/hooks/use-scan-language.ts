@@ -4,11 +4,11 @@ import { usePreferences } from "@/context/preferences-context";
 import { useLanguagePicker } from "@/hooks/use-language-picker";
 import type { LanguageCode } from "@/models/api";
 import { getRecognitionScript, type RecognitionLanguage } from "@/models/recognition-script";
-import { getDeviceLanguage } from "@/utils/languages";
+import { getDeviceLanguage, getLanguageName } from "@/utils/languages";
 
 interface ScanLanguage {
     /** Null until the user has chosen one; the phone's language is no guide to a foreign page's. */
-    language: LanguageCode | null;
+    languageName: string | null;
     isUnreadable: boolean;
     chooseLanguage(): Promise<LanguageCode | null>;
     /** Returns the language, asking if none was chosen. Null means that the user declined or it is unreadable. */
@@ -41,5 +41,10 @@ export function useScanLanguage(): ScanLanguage {
     }
 
     const isUnreadable = scanLanguage !== null && getRecognitionScript(scanLanguage) === null;
-    return { language: scanLanguage, isUnreadable, chooseLanguage, requireLanguage };
+    return {
+        languageName: scanLanguage && getLanguageName(scanLanguage),
+        isUnreadable,
+        chooseLanguage,
+        requireLanguage,
+    };
 }

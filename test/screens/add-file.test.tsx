@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { ExtractionError } from "@/services/extractor/extractor";
 
-import { createPlanAccount } from "../account-factories";
+import { createOpenBilling, createPlanAccount } from "../account-factories";
 import {
     addExternalFile,
     createExtractedDocument,
@@ -70,17 +70,30 @@ describe("Add file", () => {
         expect(phone.services.extractor.extractFile).not.toHaveBeenCalled();
     });
 
+    it("adds a refused file as soon as the plan is upgraded", async () => {
+        const account = createPlanAccount();
+        const phone = await createIntakePhone({ account, billing: createOpenBilling() });
+        phone.server.handlers["POST /purchases"] = () => createPlanAccount({ id: account.id, plan: "pro" });
+        await pickFile(phone, { content: Buffer.alloc(7 * MEGABYTE) });
+        await pressButton("See plans");
+
+        await pressButton("Upgrade to Pro");
+
+        expect(await waitForDocumentScreen()).toBeOnTheScreen();
+    });
+
     it("shows the page count while reading", async () => {
         const phone = await createIntakePhone();
+        let finishExtraction;
         phone.services.extractor.extractFile.mockImplementation((_source, { onProgress }) => {
             onProgress({ stage: "reading", fraction: 0.5, pageCount: 14 });
-            return new Promise((resolve) => (phone.finish = resolve));
+            return new Promise((resolve) => (finishExtraction = resolve));
         });
 
         await pickFile(phone);
 
         expect(await screen.findByText("Reading page 8 of 14")).toBeOnTheScreen();
-        phone.finish(createExtractedDocument());
+        finishExtraction(createExtractedDocument());
         await waitForDocumentScreen();
     });
 

@@ -60,7 +60,7 @@ describe("Original page", () => {
 
         openPage(1);
 
-        expect(await screen.findByText("The original isn’t available yet")).toBeOnTheScreen();
+        expect(await screen.findByText("Original not uploaded yet")).toBeOnTheScreen();
     });
 
     it("keeps the password for the following pages", async () => {

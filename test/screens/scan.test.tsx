@@ -195,7 +195,7 @@ describe("Finishing a scan", () => {
         await pressButton("Done");
         await selectLanguage("Russian");
 
-        await screen.findByText(/can’t read Russian from pictures/);
+        await screen.findByText(/Russian can’t be scanned/);
         expect(services.textRecognizer.recognizeText).not.toHaveBeenCalled();
     });
 

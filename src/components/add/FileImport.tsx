@@ -25,7 +25,7 @@ export function FileImport({ file }: { file: PickedFile }): ReactNode {
     if (scriptRequest) {
         return <ImagePagesPrompt request={scriptRequest} />;
     }
-    const title = getTitleFromFileName(file.name) ?? t("add.untitled");
+    const title = getTitleFromFileName(file.name) ?? t("add.progress.unnamedFile");
     return (
         <>
             <IntakeProgressView title={title} progress={progress} onCancel={goBack} />

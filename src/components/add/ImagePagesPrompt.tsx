@@ -2,9 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/controls/Button";
-import { ScanLanguageRow } from "@/components/scan/ScanLanguageRow";
-import { BottomBar } from "@/components/ui/BottomBar";
-import { EmptyState } from "@/components/ui/EmptyState";
+import { ScanLanguagePrompt } from "@/components/scan/ScanLanguagePrompt";
 import type { ScriptRequest } from "@/hooks/use-file-import";
 import { useScanLanguage } from "@/hooks/use-scan-language";
 
@@ -22,21 +20,12 @@ export function ImagePagesPrompt({ request }: { request: ScriptRequest }): React
     }
 
     return (
-        <>
-            <EmptyState
-                icon="scan-outline"
-                title={t("add.imagePages.title", { count })}
-                message={t("add.imagePages.message", { count })}
-            />
-            <BottomBar>
-                <ScanLanguageRow />
-                <Button label={t("add.imagePages.read", { count })} isDisabled={isUnreadable} onPress={readPages} />
-                <Button
-                    variant="text"
-                    label={t("add.imagePages.skip", { count })}
-                    onPress={() => request.respond(null)}
-                />
-            </BottomBar>
-        </>
+        <ScanLanguagePrompt
+            title={t("add.imagePages.title", { count })}
+            message={t("add.imagePages.message", { count })}
+        >
+            <Button label={t("add.imagePages.read", { count })} isDisabled={isUnreadable} onPress={readPages} />
+            <Button variant="text" label={t("add.imagePages.skip", { count })} onPress={() => request.respond(null)} />
+        </ScanLanguagePrompt>
     );
 }

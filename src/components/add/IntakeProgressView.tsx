@@ -67,16 +67,11 @@ export function IntakeProgressView({ title, progress, onCancel }: IntakeProgress
                 <AppText variant="subtitle" role="heading" numberOfLines={3} className="text-center">
                     {title}
                 </AppText>
-                <View className="gap-2">
+                <View className="gap-3">
                     <ProgressBar fraction={fraction} label={label} height={6} />
-                    <View className="flex-row justify-between gap-3">
-                        <AppText aria-live="polite" variant="metaStrong" color="primary" className="shrink">
-                            {label}
-                        </AppText>
-                        <AppText variant="meta" color="foregroundSecondary">
-                            {t("add.progress.percent", { fraction })}
-                        </AppText>
-                    </View>
+                    <AppText aria-live="polite" variant="bodyStrong" color="primary" className="text-center">
+                        {label}
+                    </AppText>
                 </View>
             </ScrollView>
             <BottomBar>

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -20,7 +21,7 @@ export function CameraDenied({ onPickPhotos, onDismiss }: CameraDeniedProps): Re
     const { t } = useTranslation();
     const { camera } = useServices();
     const openSettings = useMutation({ mutationFn: () => camera.openSettings(), onSuccess: onDismiss });
-    useAndroidBack(onDismiss);
+    useAndroidBack(useIsFocused() ? onDismiss : null);
     return (
         <Screen>
             <ScreenHeader title={t("scan.title")} onBack={onDismiss} />

@@ -2,9 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/controls/Button";
-import { ScanLanguageRow } from "@/components/scan/ScanLanguageRow";
-import { BottomBar } from "@/components/ui/BottomBar";
-import { EmptyState } from "@/components/ui/EmptyState";
+import { ScanLanguagePrompt } from "@/components/scan/ScanLanguagePrompt";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { useMaxFileSizeBytes } from "@/hooks/use-account";
@@ -21,13 +19,10 @@ export function ScanIntro({ editor }: { editor: ScanEditor }): ReactNode {
     return (
         <Screen>
             <ScreenHeader title={t("scan.title")} />
-            <EmptyState
-                icon="scan-outline"
+            <ScanLanguagePrompt
                 title={t("scan.introTitle")}
                 message={t("scan.introMessage", { maxPages: MAX_SCAN_PAGES, limit })}
-            />
-            <BottomBar>
-                <ScanLanguageRow />
+            >
                 <Button
                     icon="camera-outline"
                     label={t("scan.takePhoto")}
@@ -41,7 +36,7 @@ export function ScanIntro({ editor }: { editor: ScanEditor }): ReactNode {
                     isDisabled={isUnreadable || editor.isBusy}
                     onPress={editor.pickPhotos}
                 />
-            </BottomBar>
+            </ScanLanguagePrompt>
         </Screen>
     );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { Redirect } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -19,7 +20,7 @@ export function ScanJobView({ job }: { job: IntakeJobState }): ReactNode {
     // Returning to the pages while they are being saved would allow a second Document of them.
     const isSaving = !error && progress.stage === "saving";
     const returnToPages = (): void => (isSaving ? undefined : reset());
-    useAndroidBack(returnToPages);
+    useAndroidBack(useIsFocused() ? returnToPages : null);
     return (
         <Screen>
             <ScreenHeader title={t("scan.title")} onBack={returnToPages} />

@@ -9,6 +9,7 @@ import { ScanPageImage } from "@/components/scan/ScanPageImage";
 import { ScanReviewHeader } from "@/components/scan/ScanReviewHeader";
 import { ThumbnailStrip } from "@/components/scan/ThumbnailStrip";
 import { AppText } from "@/components/ui/AppText";
+import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { useMaxFileSizeBytes } from "@/hooks/use-account";
 import type { ScanEditor } from "@/hooks/use-scan-editor";
@@ -27,7 +28,7 @@ interface ScanReviewProps {
 /** A scan with pages: the selected one large, all as thumbnails, and what they use of the limits. */
 export function ScanReview({ pages, selectedPageId, editor, onFinish }: ScanReviewProps): ReactNode {
     const { t } = useTranslation();
-    const { isUnreadable, requireLanguage } = useScanLanguage();
+    const { languageName, isUnreadable, requireLanguage } = useScanLanguage();
     const maxSizeBytes = useMaxFileSizeBytes();
     const sizeBytes = getScanSizeBytes(pages);
     const isOverLimit = sizeBytes > maxSizeBytes;
@@ -50,6 +51,9 @@ export function ScanReview({ pages, selectedPageId, editor, onFinish }: ScanRevi
             />
             <ScrollView contentContainerStyle={{ flexGrow: 1, gap: 12, paddingHorizontal: 16, paddingBottom: 12 }}>
                 <ScanLanguageRow />
+                {isUnreadable && (
+                    <Notice tone="warning" message={t("scan.language.unreadableNotice", { language: languageName })} />
+                )}
                 <ScanLimitNotice pages={pages} />
                 <View
                     accessible

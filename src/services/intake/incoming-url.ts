@@ -43,10 +43,16 @@ function resolveContentFile(url: string): PickedFile | null {
     return { uri: url, name: getClaimedType(name) ? name : null };
 }
 
+// The payload queries the sending app's content provider, and an exception from that would stall the app's launch.
 function takeSharedUrl(): string {
-    const [payload] = getSharedPayloads();
-    clearSharedPayloads();
-    return payload?.value ?? "";
+    try {
+        return getSharedPayloads()[0]?.value ?? "";
+    } catch (error) {
+        console.warn("Shared payload is unreadable", error);
+        return "";
+    } finally {
+        clearSharedPayloads();
+    }
 }
 
 /** Tells whether `url` delivers a file, through "Open with" or Android's share sheet, and names no route. */
