@@ -50,7 +50,9 @@ function openPage(browser: Browser, pagePath: string, listener: PageListener): P
     return {
         postMessage: (message) => {
             loadedPage
-                .then((page) => page.evaluate((data) => window.postMessage(data, "*"), message))
+                .then((page) =>
+                    page.evaluate((data) => window.dispatchEvent(new MessageEvent("message", { data })), message),
+                )
                 .catch(reportFailure);
         },
         close: () => {

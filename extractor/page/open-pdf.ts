@@ -12,6 +12,8 @@ import { readResource, startWorker } from "./resources";
 const TAIL_SIZE_BYTES = 256 * 1024;
 /** pdf.js decodes every image of a page whose ruling lines are read. Bitmap glyphs stay below this size. */
 const MAX_READ_IMAGE_PIXEL_COUNT = 250_000;
+const LARGE_PDF_SIZE_BYTES = 5 * 1024 * 1024;
+const LARGE_PDF_PAGE_COUNT = 200;
 
 /** A PDF that is opened for reading omits its large images. */
 export type PdfPurpose = "reading" | "rendering";
@@ -34,18 +36,18 @@ class WasmFactory {
     }
 }
 
-let worker: PDFWorker | undefined;
+let workerThread: Worker | undefined;
 
 /** Opens a PDF with the page's embedded resources; `bytes` is transferred to the pdf.js worker and becomes empty. */
 export async function openPdf(bytes: Uint8Array, purpose: PdfPurpose, password?: string): Promise<PDFDocumentProxy> {
     if (isTruncated(bytes)) {
         throw new ExtractionError("truncated_file", "The PDF has no trailer after its last object");
     }
-    worker ??= PDFWorker.create({ port: startWorker("pdf-worker.js"), verbosity: VerbosityLevel.ERRORS });
+    workerThread ??= startWorker("pdf-worker.js");
     const loadingTask = getDocument({
         data: bytes,
         password,
-        worker,
+        worker: PDFWorker.create({ port: workerThread, verbosity: VerbosityLevel.ERRORS }),
         maxImageSize: purpose === "reading" ? MAX_READ_IMAGE_PIXEL_COUNT : -1,
         isEvalSupported: false,
         useWorkerFetch: false,
@@ -60,6 +62,16 @@ export async function openPdf(bytes: Uint8Array, purpose: PdfPurpose, password?:
     } catch (error) {
         await loadingTask.destroy();
         throw convertOpenError(error as Error & { code?: number });
+    }
+}
+
+/** Closes `pdf`. After a large one it also ends the worker, which returns its memory without waiting for a collection. */
+export async function closePdf(pdf: PDFDocumentProxy): Promise<void> {
+    const { length: sizeBytes } = await pdf.getDownloadInfo();
+    await pdf.destroy();
+    if (sizeBytes >= LARGE_PDF_SIZE_BYTES || pdf.numPages >= LARGE_PDF_PAGE_COUNT) {
+        workerThread?.terminate();
+        workerThread = undefined;
     }
 }
 

@@ -9,7 +9,7 @@ import { readPdfPages } from "../pdf/read-pdf-pages";
 import type { PageMethods, PageParams, PageResult, ReadingProgress, RenderedPage } from "../protocol";
 import type { ExtractedDocument, ParsedDocument } from "../sections";
 import { createScanPdf } from "./create-scan-pdf";
-import { openPdf, type PdfPurpose } from "./open-pdf";
+import { closePdf, openPdf, type PdfPurpose } from "./open-pdf";
 import { parseInWorker } from "./parse-in-worker";
 import { renderPdfPage } from "./render-pdf-page";
 import { decodeBase64 } from "./resources";
@@ -30,7 +30,7 @@ export class PageSession implements PageMethods {
     constructor(private readonly onProgress: (progress: ReadingProgress) => void) {}
 
     async createFile({ sizeBytes }: PageParams<"createFile">): Promise<void> {
-        await this.file.openedPdf?.pdf.destroy();
+        await this.releaseFile();
         this.file = { bytes: new Uint8Array(sizeBytes) };
     }
 
@@ -74,16 +74,15 @@ export class PageSession implements PageMethods {
     }
 
     async finishDocument(): Promise<ExtractedDocument> {
-        try {
-            if (this.file.parsedDocument) {
-                return completeDocument(this.file.parsedDocument, []);
-            }
-            const { pages, pageNumbersToRecognize } = this.getPdfContent();
-            const sections = analyzeLayout(pages);
-            return completeDocument({ sourceType: "pdf", pageCount: pages.length, sections }, pageNumbersToRecognize);
-        } finally {
-            await this.createFile({ sizeBytes: 0 });
+        const { parsedDocument } = this.file;
+        if (parsedDocument) {
+            await this.releaseFile();
+            return completeDocument(parsedDocument, []);
         }
+        const { pages, pageNumbersToRecognize } = this.getPdfContent();
+        await this.releaseFile();
+        const sections = analyzeLayout(pages);
+        return completeDocument({ sourceType: "pdf", pageCount: pages.length, sections }, pageNumbersToRecognize);
     }
 
     async extractScan({ pages }: PageParams<"extractScan">): Promise<ExtractedDocument> {
@@ -98,7 +97,7 @@ export class PageSession implements PageMethods {
             position += sizeBytes;
             return this.file.bytes.slice(position - sizeBytes, position);
         });
-        await this.createFile({ sizeBytes: 0 });
+        await this.releaseFile();
         try {
             return await createScanPdf(jpegs);
         } catch (error) {
@@ -113,10 +112,23 @@ export class PageSession implements PageMethods {
             return openedPdf.pdf;
         }
         const bytes = openedPdf ? await openedPdf.pdf.getData() : this.file.bytes;
-        await openedPdf?.pdf.destroy();
+        await this.closeOpenedPdf();
         const pdf = await openPdf(bytes, purpose, password);
         this.file.openedPdf = { pdf, purpose, password };
         return pdf;
+    }
+
+    private async closeOpenedPdf(): Promise<void> {
+        const { openedPdf } = this.file;
+        this.file.openedPdf = undefined;
+        if (openedPdf) {
+            await closePdf(openedPdf.pdf);
+        }
+    }
+
+    private async releaseFile(): Promise<void> {
+        await this.closeOpenedPdf();
+        this.file = { bytes: new Uint8Array() };
     }
 
     private getPdfContent(): NonNullable<CurrentFile["pdfContent"]> {
