@@ -16,4 +16,4 @@ const createProject = (platform) => ({
     ],
 });
 
-module.exports = { projects: [createProject("ios"), createProject("android")], testTimeout: 60_000 };
+module.exports = { projects: [createProject("ios"), createProject("android")], testTimeout: 180_000 };

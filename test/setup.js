@@ -4,7 +4,8 @@ import { configure } from "@testing-library/react-native";
 
 import { initializeI18n } from "@/locales/i18n";
 
-configure({ asyncUtilTimeout: 10_000 });
+// The first render of a test file loads every screen, which is slow on an empty transform cache.
+configure({ asyncUtilTimeout: 60_000 });
 initializeI18n();
 
 beforeEach(async () => {

@@ -32,7 +32,9 @@ export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDele
                 </View>
             )}
         >
-            <View style={{ pointerEvents: isDragging ? "none" : "auto" }}>{children}</View>
+            <View collapsable={false} style={{ pointerEvents: isDragging ? "none" : "auto" }}>
+                {children}
+            </View>
         </Swipeable>
     );
 }

@@ -10,7 +10,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
     const { sheet, toast } = useOverlayState();
     return (
         <View className="flex-1 bg-canvas">
-            <View aria-hidden={sheet !== null} className="flex-1">
+            <View aria-hidden={sheet !== null} collapsable={false} className="flex-1">
                 {children}
             </View>
             {sheet && <SheetFrame key={sheet.id} sheet={sheet} />}
