@@ -7,6 +7,8 @@ import { escapeXml, findAncestor, findChild, getValue, parseInteger, type XmlEle
 /** The name of the bookmark that stands for `w:lastRenderedPageBreak`. */
 export const RENDERED_BREAK_BOOKMARK = "rendered";
 
+/** In half points; body text is rarely this large. */
+const MIN_PROMINENT_FONT_SIZE = 30;
 /** Word's own limit. */
 const MAX_COLUMN_COUNT = 63;
 /** Elements that mammoth reads as they are. */
@@ -128,20 +130,15 @@ export class BodyRewriter {
         return `<w:p>${createBookmark(JSON.stringify(annotation))}${content}</w:p>`;
     }
 
-    /** mammoth reads only a run's own formatting, so the formatting of its styles is written into it. */
+    /** mammoth reads only a run's own formatting, so a run that its styles make bold or large is written as bold. */
     private rewriteRun(run: XmlElement, paragraphFormatting: Formatting): string {
         const properties = findChild(run, "w:rPr");
         const style = this.styles.getFormatting(getValue(properties, "w:rStyle"));
-        const own = readFormatting(run);
-        if (own.isHidden ?? style.isHidden ?? paragraphFormatting.isHidden) {
-            return "";
-        }
-        const content = this.rewriteChildren(run, paragraphFormatting);
-        const fontSize = own.fontSize ?? style.fontSize ?? paragraphFormatting.fontSize;
+        const { isHidden, isBold, fontSize = 0 } = mergeFormatting(paragraphFormatting, style, readFormatting(run));
+        const content = isHidden ? "" : this.rewriteChildren(run, paragraphFormatting);
         const position = getValue(properties, "w:vertAlign");
         const formatting = [
-            (own.isBold ?? style.isBold ?? paragraphFormatting.isBold) ? "<w:b/>" : "",
-            fontSize === undefined ? "" : `<w:sz w:val="${fontSize}"/>`,
+            isBold || fontSize >= MIN_PROMINENT_FONT_SIZE ? "<w:b/>" : "",
             position === undefined ? "" : `<w:vertAlign w:val="${escapeXml(position)}"/>`,
         ].join("");
         return content && `<w:r>${formatting && `<w:rPr>${formatting}</w:rPr>`}${content}</w:r>`;

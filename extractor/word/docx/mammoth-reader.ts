@@ -14,7 +14,7 @@ const WORD_NAMESPACE = "http://schemas.openxmlformats.org/wordprocessingml/2006/
 /** The parts of mammoth's document model that are used here; mammoth ships no types for it. */
 export type MammothElement =
     | { type: "paragraph" | "hyperlink" | "table" | "tableRow" | "tableCell"; children: MammothElement[] }
-    | { type: "run"; isBold: boolean; fontSize: number | null; verticalAlignment: string; children: MammothElement[] }
+    | { type: "run"; isBold: boolean; verticalAlignment: string; children: MammothElement[] }
     | { type: "text"; value: string }
     | { type: "tab" }
     | { type: "checkbox"; checked: boolean }

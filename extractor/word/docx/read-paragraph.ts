@@ -5,8 +5,6 @@ import { RENDERED_BREAK_BOOKMARK } from "./body-rewriter";
 import type { MammothElement } from "./mammoth-reader";
 import type { ParagraphAnnotation } from "./paragraph-annotator";
 
-/** In points; body text is rarely this large. */
-const MIN_PROMINENT_FONT_SIZE = 15;
 /** Only numbers change their meaning on the baseline: 10³ against 103. */
 const NUMERIC_TEXT = /^[\d+\-−() ]+$/;
 
@@ -32,7 +30,7 @@ export function readParagraph(children: MammothElement[], resolveNote: ResolveNo
         text += value;
         hasText ||= value.trim() !== "";
         if (isProminent && /[\p{L}\p{N}]/u.test(value)) {
-            isProminent = run !== undefined && (run.isBold || (run.fontSize ?? 0) >= MIN_PROMINENT_FONT_SIZE);
+            isProminent = run?.isBold ?? false;
         }
     };
     const appendBreak = (pageBreak: PageBreak): void => {

@@ -41,9 +41,15 @@ function toOutlineLevel(outlineIndex: number): number | null {
     return outlineIndex >= 0 && outlineIndex < BODY_OUTLINE_LEVEL ? outlineIndex + 1 : null;
 }
 
-/** Returns `base` with the properties that `override` defines replaced. */
-export function mergeFormatting(base: Formatting, override: Formatting): Formatting {
-    return { ...base, ...Object.fromEntries(Object.entries(override).filter(([, value]) => value !== undefined)) };
+/** Returns `base` with the properties that each of `overrides` defines replaced, in order. */
+export function mergeFormatting(base: Formatting, ...overrides: Formatting[]): Formatting {
+    const merged: Record<string, unknown> = { ...base };
+    for (const override of overrides) {
+        for (const [name, value] of Object.entries(override)) {
+            merged[name] = value === undefined ? merged[name] : value;
+        }
+    }
+    return merged;
 }
 
 /** The styles of `styles.xml`, resolved through `w:basedOn`. */
@@ -73,7 +79,7 @@ export class StyleSheet {
         const parentId = getValue(style, "w:basedOn");
         const inherited = parentId && depth < MAX_INHERITANCE_DEPTH ? this.resolveFormatting(parentId, depth + 1) : {};
         const builtIn = { outlineLevel: getBuiltInOutlineLevel(getValue(style, "w:name") ?? styleId) };
-        return mergeFormatting(mergeFormatting(inherited, readFormatting(style)), builtIn);
+        return mergeFormatting(inherited, readFormatting(style), builtIn);
     }
 }
 
