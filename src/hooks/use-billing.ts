@@ -71,6 +71,8 @@ export function usePurchase(): UseMutationResult<PurchaseOutcome, Error, Product
         onSuccess(outcome, { plan }) {
             if (outcome === "purchased") {
                 showToast(t("plan.purchased", { plan: t(`plan.names.${plan}`) }));
+            } else if (outcome === "unconfirmed") {
+                showToast(t("plan.pending"), "error");
             }
         },
     });
