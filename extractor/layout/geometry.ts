@@ -64,3 +64,8 @@ export function containsCenter(outer: Box, inner: Box): boolean {
 export function getArea(box: Box): number {
     return getWidth(box) * getHeight(box);
 }
+
+/** Returns the sum of the areas of boxes. */
+export function getTotalArea(boxes: readonly Box[]): number {
+    return boxes.reduce((sum, box) => sum + getArea(box), 0);
+}

@@ -1,6 +1,6 @@
 import { AnnotationMode, type PDFDocumentProxy, type PDFPageProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
 import { countCharacters, getDominant } from "../layout/collections";
-import { getArea } from "../layout/geometry";
+import { getTotalArea } from "../layout/geometry";
 import type { LayoutPage, TextSpan } from "../layout/layout-page";
 import { FontRegistry } from "./fonts";
 import { type FormAnnotation, readFormValues } from "./form-values";
@@ -136,7 +136,7 @@ function isImageOnly(page: LayoutPage, { images, shapes }: PageGraphics): boolea
     if (page.spans.length === 0) {
         return images.length > 0 || shapes.length >= MIN_OUTLINED_GLYPH_COUNT;
     }
-    const imageArea = images.reduce((area, image) => area + getArea(image), 0);
+    const imageArea = getTotalArea(images);
     return (
         hasOnlyStamp(page.spans) &&
         (imageArea >= page.width * page.height * MIN_SCAN_AREA_SHARE || shapes.length >= MIN_OUTLINED_PAGE_GLYPH_COUNT)

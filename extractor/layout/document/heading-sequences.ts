@@ -3,7 +3,7 @@ import { getLast, splitIntoRuns } from "../collections";
 import { getOverlapX } from "../geometry";
 import { isBold, isSameFontSize } from "../page/font-style";
 import { parseHeadingMarker, parseMarker } from "../text/list-markers";
-import { isUppercase } from "../text/text-patterns";
+import { isNumericValue, isUppercase } from "../text/text-patterns";
 
 const MAX_HEADING_LINE_GAP_EM = 0.7;
 const MAX_HEADING_LINE_COUNT = 4;
@@ -29,7 +29,14 @@ export function refineHeadings(blocks: Block[]): Block[] {
             return block;
         }
         const role = findContentsRole(block, merged[index - 1], merged[index + 1]);
-        return { ...block, role: role ?? (demoted.has(block) ? getDemotedRole(block) : block.role) };
+        return {
+            ...block,
+            role:
+                role ??
+                (demoted.has(block) || isFigureLabel(block, merged[index - 1], merged[index + 1])
+                    ? getDemotedRole(block)
+                    : block.role),
+        };
     });
 }
 
@@ -107,6 +114,14 @@ function findFalseHeadings(run: Block[]): Block[] {
         return isKicker || isByline;
     };
     return [...lists.flat(), ...headings.filter(isSubordinate)];
+}
+
+/** Returns whether block is a bold label of a chart, with a caption or other labels on both sides. */
+function isFigureLabel(block: TextBlock, previous: Block | undefined, next: Block | undefined): boolean {
+    const isFigurePart = (other: Block | undefined): boolean =>
+        other?.kind === "text" &&
+        (other.role === "figure" || other.role === "caption" || isNumericValue(getPlainText(other.lines)));
+    return isUntaggedHeading(block) && !isNumbered(block) && isFigurePart(previous) && isFigurePart(next);
 }
 
 function isNumbered({ lines }: TextBlock): boolean {

@@ -59,7 +59,11 @@ export function isHeading(block: TextBlock, context: HeadingContext): boolean {
     if (sizeRatio >= SIZE_RATIO.large) {
         return text.length <= MAX_LENGTH.large && !(text.endsWith(":") && countWords(title) > MAX_UNSTYLED_WORD_COUNT);
     }
-    return text.length <= MAX_LENGTH.plain && !endsSentence(title) && isPlainHeading(block, context);
+    return (
+        text.length <= MAX_LENGTH.plain &&
+        (!endsSentence(title) || title.endsWith("?")) &&
+        isPlainHeading(block, context)
+    );
 }
 
 /** Returns whether block, in the body's size and weight, is set apart above prose and has some other sign of a heading. */

@@ -5,7 +5,7 @@ import { isContentsEntry } from "../page/contents-entries";
 import { isSameFontSize } from "../page/font-style";
 import { startsWithNoteLabel } from "../page/lines";
 import { parseMarker } from "../text/list-markers";
-import { isPageNumber, startsCaption } from "../text/text-patterns";
+import { endsSentence, isPageNumber, startsCaption } from "../text/text-patterns";
 import { type BodyStyle, findPageBodyStyle } from "./body-style";
 import { refineHeadings } from "./heading-sequences";
 import { isHeading } from "./headings";
@@ -14,7 +14,7 @@ const MAX_NOTE_FONT_SIZE_RATIO = 0.93;
 const NOTE_LABEL = /^(?:\d{1,3}|[*†‡∗])[.)]? ?\D/;
 /** A sentence such as "Table 2 shows" starts like a caption but continues with a lowercase word. */
 const REFERENCE_TO_FIGURE = /^\S+ [\d.]*\d[a-z]?,? \p{Ll}/u;
-const MAX_CAPTION_LINE_GAP_EM = 0.5;
+const MAX_CAPTION_LINE_GAP_EM = { finished: 0.5, unfinished: 0.9 };
 const WORD = /\p{L}{3}|\p{Lo}/u;
 const MAX_TAGGED_HEADING_LENGTH = 200;
 
@@ -60,7 +60,11 @@ function continuesCaption({ lines: [line] }: TextBlock, previous: Block | undefi
         return false;
     }
     const gapEm = (line.top - previous.bottom) / line.fontSize;
-    return Math.abs(gapEm) <= MAX_CAPTION_LINE_GAP_EM && isSameFontSize(line.fontSize, previous.lines[0].fontSize);
+    const isUnfinished = !endsSentence(previous.lines[0].text) && line.font === previous.lines[0].font;
+    return (
+        Math.abs(gapEm) <= (isUnfinished ? MAX_CAPTION_LINE_GAP_EM.unfinished : MAX_CAPTION_LINE_GAP_EM.finished) &&
+        isSameFontSize(line.fontSize, previous.lines[0].fontSize)
+    );
 }
 
 /** Merges consecutive blocks without words, which are the pieces of one formula or the labels of one drawing. */

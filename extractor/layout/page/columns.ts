@@ -1,6 +1,6 @@
 import { isLine, type PageItem } from "../blocks";
 import { getLast, getMedian, groupBy, splitIntoRuns } from "../collections";
-import { getBounds, getCenterX, getCenterY, getArea } from "../geometry";
+import { getBounds, getCenterX, getCenterY, getTotalArea } from "../geometry";
 import { areTextColumns } from "./text-columns";
 import { isSameLine } from "./lines";
 
@@ -97,10 +97,6 @@ function findGuttersAt(sortedItems: PageItem[], left: number, right: number): Gu
         start = end + 1;
     }
     return gutters.filter((gutter) => gutter.support > 0);
-}
-
-function getTotalArea(items: PageItem[]): number {
-    return items.reduce((sum, item) => sum + getArea(item), 0);
 }
 
 /** Cuts items at each empty band where the source also finishes everything above it first. */

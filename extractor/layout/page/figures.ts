@@ -1,7 +1,8 @@
 import type { Figure } from "../blocks";
-import { type Box, containsCenter, getArea, getBounds, getHeight, getWidth, isNear } from "../geometry";
+import { countMatches } from "../collections";
+import { type Box, containsCenter, getArea, getBounds, getHeight, getTotalArea, getWidth, isNear } from "../geometry";
 import type { LayoutPage } from "../layout-page";
-import { startsCaption } from "../text/text-patterns";
+import { isNumericValue, startsCaption } from "../text/text-patterns";
 import { groupIntoLines, type Line } from "./lines";
 
 /** Drawn parts closer than this many points belong to one figure. */
@@ -20,19 +21,21 @@ const SMALL_LABEL_SIZE_RATIO = 0.7;
 const MAX_LABEL_SIZE_RATIO = 1.3;
 /** Bounds the time spent on a map or a scatter plot. */
 const MAX_PART_COUNT = 5000;
+const MIN_DIAGRAM_SHAPE_COUNT = 2;
 
 /** Returns the charts and diagrams of page: clusters of drawn parts with sparse, short labels among fragments. */
 export function findFigures(
-    parts: readonly Box[],
+    drawings: readonly Box[],
     fragments: readonly Line[],
     page: LayoutPage,
     bodyFontSize: number,
 ): Figure[] {
+    const parts = [...page.shapes, ...drawings].filter(
+        (part) => getArea(part) <= page.width * page.height * MAX_PAGE_AREA_SHARE,
+    );
     const figures: Figure[] = [];
     let remaining = fragments;
-    for (const cluster of clusterParts(
-        parts.filter((part) => getArea(part) <= page.width * page.height * MAX_PAGE_AREA_SHARE),
-    )) {
+    for (const cluster of clusterParts(parts)) {
         const area = {
             ...cluster,
             left: cluster.left - LABEL_MARGIN,
@@ -41,11 +44,9 @@ export function findFigures(
         };
         const inside = remaining.filter((fragment) => containsCenter(area, fragment));
         const labels = inside.filter((fragment) => isLabel(fragment, bodyFontSize));
-        const textArea = inside.reduce((sum, fragment) => sum + getArea(fragment), 0);
-        if (
-            labels.length >= Math.max(MIN_LABEL_COUNT, inside.length * MIN_LABEL_SHARE) &&
-            textArea <= getArea(area) * MAX_TEXT_AREA_SHARE
-        ) {
+        const isSparse = getTotalArea(inside) <= getArea(area) * MAX_TEXT_AREA_SHARE;
+        const hasLabels = labels.length >= Math.max(MIN_LABEL_COUNT, inside.length * MIN_LABEL_SHARE);
+        if (isSparse && hasLabels && !isPanel(cluster, labels, page.shapes)) {
             figures.push({
                 kind: "figure",
                 lines: groupIntoLines(labels),
@@ -56,6 +57,14 @@ export function findFigures(
         }
     }
     return figures;
+}
+
+/** Returns whether cluster is boxes around words, such as a sidebar, with neither values nor curves and arrows. */
+function isPanel(cluster: Box, labels: Line[], shapes: readonly Box[]): boolean {
+    return (
+        !labels.some(({ text }) => isNumericValue(text)) &&
+        countMatches(shapes, (shape) => containsCenter(cluster, shape)) < MIN_DIAGRAM_SHAPE_COUNT
+    );
 }
 
 function clusterParts(parts: readonly Box[]): Box[] {

@@ -23,7 +23,7 @@ const MAX_PAGE_NUMBER_SIZE_RATIO = 1.4;
 /** Headers set up to three parts at the left, the center and the right. */
 const MIN_SPREAD_GAP_EM = 6;
 const MAX_SPREAD_PART_COUNT = 3;
-/** This close to the edge, even bold text is not a heading. */
+/** This close to the edge, even bold or long text is not part of the body. */
 const OUTER_MARGIN_HEIGHT_SHARE = 0.075;
 
 /** Separates the fragments that stand apart from the body at the top and at the bottom of page. */
@@ -83,11 +83,11 @@ function isMarginText(line: Line, bodyFontSize: number, isInOuterMargin: boolean
     ) {
         return true;
     }
-    const isSentencePart =
-        line.text.length > MAX_MARGIN_TEXT_LENGTH || startsLowercase(line.text) || endsSentence(line.text);
+    const isSentencePart = startsLowercase(line.text) || endsSentence(line.text);
+    const isPlainAndShort = !isBold([line]) && line.text.length <= MAX_MARGIN_TEXT_LENGTH;
     return (
         !isSentencePart &&
-        (isInOuterMargin || !isBold([line])) &&
+        (isInOuterMargin || isPlainAndShort) &&
         line.fontSize <= bodyFontSize * MAX_MARGIN_FONT_SIZE_RATIO
     );
 }

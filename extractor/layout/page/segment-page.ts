@@ -22,7 +22,7 @@ export function segmentPage(page: LayoutPage, bodyFontSize: number, hasMargins =
     const { header, body, footer } = hasMargins
         ? splitMargins(fragments, page, bodyFontSize)
         : { header: [], body: fragments, footer: [] };
-    const figures = findFigures([...page.shapes, ...drawings], body, page, bodyFontSize);
+    const figures = findFigures(drawings, body, page, bodyFontSize);
     const figureSpans = new Set(figures.flatMap((figure) => figure.lines.flatMap((line) => line.spans)));
     const items = [...body.filter((fragment) => !figureSpans.has(fragment.spans[0])), ...tables, ...figures];
     const bodyBlocks = splitIntoRegions(items).flatMap((region) =>

@@ -19,7 +19,7 @@ export interface RuledTables {
 
 /** A plotted curve covers this range of a chart's width and height; an icon is smaller, and a frame larger. */
 const PLOT_SIZE_SHARE = { min: 0.25, max: 0.95 };
-const MIN_FILLED_STRIPE_SHARE = 0.6;
+const MIN_FILLED_STRIPE_SHARE = 0.75;
 
 /** Extracts the tables that rulings draw: full grids, and stacks of horizontal rules. */
 export function findRuledTables(pageSpans: TextSpan[], rulings: RulingSet, shapes: readonly Box[]): RuledTables {

@@ -1,10 +1,10 @@
 import { getPlainText, type Table } from "../blocks";
 import { countMatches, getLast, getShare } from "../collections";
-import { endsWithLeader, hasMathSymbol, isNumericValue, isPageNumber } from "../text/text-patterns";
+import { endsWithLeader, hasMathSymbol, isNumericValue, isPageNumber, startsLowercase } from "../text/text-patterns";
 import { isMarkerOnly } from "../text/list-markers";
 import { getFilledShare } from "./table-cells";
 
-const MIN_FILLED_SHARE = { ruled: 0.4, unruled: 0.55, numeric: 0.7, symbolic: 0.9 };
+const MIN_FILLED_SHARE = { ruled: 0.4, unruled: 0.55, numeric: 0.85, symbolic: 0.9 };
 const MIN_LABEL_SHARE = 0.7;
 const MAX_FORMULA_ROW_SHARE = 0.4;
 const MIN_RECORD_COUNT = 2;
@@ -19,6 +19,7 @@ const PAGE_HEADER = /^(?:pages?|seite|p[aá]gina|pg?\.?|页码?|стр\.?)$/i;
 const MAX_CONTENTS_COLUMN_COUNT = 3;
 /** A larger number is more likely a year. */
 const MAX_PAGE_NUMBER = 1500;
+const MAX_JUSTIFIED_ROW_COUNT = 4;
 
 /** Returns whether aligned text is a table, and not a list, a table of contents, formulas or the labels of a chart. */
 export function isPlausibleTable(table: Table, isRuled: boolean): boolean {
@@ -33,9 +34,11 @@ export function isPlausibleTable(table: Table, isRuled: boolean): boolean {
     if (recordCount < minRecordCount || getFilledShare(table) < minFilledShare || isContents(rows)) {
         return false;
     }
-    return isRuled
-        ? !isChartLike(table)
-        : hasWordHeaders(rows) && hasWords(rows) && !isList(rows) && !isFormulas(rows) && !isCode(table, rows);
+    if (isRuled) {
+        return !isChartLike(table);
+    }
+    const isOtherText = isList(rows) || isFormulas(rows) || isJustifiedText(rows) || isCode(table, rows);
+    return hasWordHeaders(rows) && hasWords(rows) && !isOtherText;
 }
 
 /** Returns whether table has gaps and no row or column of labels, like the value labels of a chart. */
@@ -97,6 +100,16 @@ function isContents(rows: string[][]): boolean {
 function isFormulas(rows: string[][]): boolean {
     const isFormula = (row: string[]): boolean => row.some((text) => hasMathSymbol(text) || EQUATION_NUMBER.test(text));
     return getShare(rows, isFormula) > MAX_FORMULA_ROW_SHARE;
+}
+
+/** The stretched spaces of a narrow justified column can line up over a few lines, in the middle of a sentence. */
+function isJustifiedText(rows: string[][]): boolean {
+    const texts = rows.flat().filter((text) => text !== "");
+    return (
+        rows.length <= MAX_JUSTIFIED_ROW_COUNT &&
+        rows[0].some(startsLowercase) &&
+        getShare(texts, startsLowercase) >= MIN_WORD_SHARE
+    );
 }
 
 function isCode(table: Table, rows: string[][]): boolean {
