@@ -1,5 +1,14 @@
 import { addFile, expect, getButton, getText, goBack, signIn, test } from "./support/app";
-import { askQuestion, createReport, getCitations, getQuestionInput, LEASES } from "./support/chat";
+import {
+    askQuestion,
+    createReport,
+    getCitations,
+    getQuestionInput,
+    LEASES,
+    POLL_URL,
+    rewriteAnswers,
+    SEND_URL,
+} from "./support/chat";
 
 async function openChat(page, file) {
     await signIn(page);
@@ -62,7 +71,7 @@ test("Back from a passage returns to the same message", async ({ page }) => {
 
 test("a thread of 500 messages opens at its last answer and renders only what is near it", async ({ page }) => {
     await openChat(page, LEASES[0]);
-    await page.route("**/threads/*/messages?*", async (route) => {
+    await page.route(POLL_URL, async (route) => {
         const response = await route.fetch();
         const changes = await response.json();
         const answer = changes.messages.find((message) => message.statements.length > 0);
@@ -79,9 +88,19 @@ test("a thread of 500 messages opens at its last answer and renders only what is
     expect(await getCitations(page).count()).toBeLessThan(30);
 });
 
+test("a long answer is shown from its first line, with a way to its end", async ({ page }) => {
+    await openChat(page, LEASES[0]);
+    await rewriteAnswers(page, (answer) => ({ ...answer, statements: Array(15).fill(answer.statements[0]) }));
+
+    await askQuestion(page, "How much is the rent?");
+
+    await expect(getButton(page, "Go to the latest message")).toBeVisible();
+    await expect(getText(page, "How much is the rent?")).toBeInViewport();
+});
+
 test("a question that was in flight when the app stopped can be sent with Retry", async ({ page }) => {
     await openChat(page, LEASES[0]);
-    await page.route("**/threads/*/messages", () => undefined);
+    await page.route(SEND_URL, () => undefined);
     await askQuestion(page, "How much is the rent?");
     await page.reload();
     await page.unrouteAll({ behavior: "ignoreErrors" });

@@ -7,24 +7,11 @@ import {
     getCitations,
     getQuestionInput,
     LEASES,
+    POLL_URL,
+    rewriteAnswers,
+    SEND_URL,
 } from "../support/chat";
 import { captureScreen } from "./capture";
-
-const POLL_URL = "**/threads/*/messages?*";
-const SEND_URL = "**/threads/*/messages";
-
-/** Passes each finished answer that polling returns through `transformAnswer`. */
-async function rewriteAnswers(page, transformAnswer) {
-    await page.unrouteAll({ behavior: "ignoreErrors" });
-    await page.route(POLL_URL, async (route) => {
-        const response = await route.fetch();
-        const changes = await response.json();
-        const messages = changes.messages.map((message) =>
-            message.role === "assistant" && message.status === "sent" ? transformAnswer(message) : message,
-        );
-        await route.fulfill({ response, json: { ...changes, messages } });
-    });
-}
 
 test("a Document's chat", async ({ page, context }) => {
     await signIn(page);
@@ -124,7 +111,7 @@ test("a chat beyond the quota", async ({ page }) => {
     await addFiles(page, LEASES);
     await createChannel(page, "Flat hunt", ["Hafenweg", "Lindenstraße", "Parkallee"]);
     await getButton(page, "Chat").click();
-    await askQuestion(page, "Which lease has the shortest notice period?");
+    await getButton(page, "How do these documents differ?").click();
     await expect(page.getByRole("dialog")).toBeVisible();
     await captureScreen(page, "chat-quota-sheet");
 

@@ -1,5 +1,8 @@
 import { addFile, createTextFile, expect, getButton, goBack, openTab } from "./app";
 
+export const POLL_URL = "**/threads/*/messages?*";
+export const SEND_URL = "**/threads/*/messages";
+
 const PAGE_BREAK = "\f";
 
 /** Builds a short lease whose last clause is `lastClause`. */
@@ -69,4 +72,17 @@ export async function askQuestion(page, text) {
 
 export function getCitations(page) {
     return page.getByRole("link", { name: /^Open the (unverified )?passage/ });
+}
+
+/** Passes each finished answer that polling returns through `transformAnswer`. */
+export async function rewriteAnswers(page, transformAnswer) {
+    await page.unrouteAll({ behavior: "ignoreErrors" });
+    await page.route(POLL_URL, async (route) => {
+        const response = await route.fetch();
+        const changes = await response.json();
+        const messages = changes.messages.map((message) =>
+            message.role === "assistant" && message.status === "sent" ? transformAnswer(message) : message,
+        );
+        await route.fulfill({ response, json: { ...changes, messages } });
+    });
 }

@@ -60,7 +60,9 @@ export function CitationChip({ citation }: { citation: Citation }): ReactNode {
                 <AppText {...textProps} className="max-w-52 shrink">
                     {document.title}
                 </AppText>
-                <AppText {...textProps}>·</AppText>
+                <AppText {...textProps} className="shrink-0">
+                    ·
+                </AppText>
                 <AppText {...textProps} className="shrink-0">
                     {joinMetadata([location, !isVerified && t("chat.citation.unverified")])}
                 </AppText>

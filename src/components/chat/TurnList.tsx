@@ -17,6 +17,7 @@ export function TurnList({ turns, ...context }: TurnContext & { turns: Turn[] })
     const animated = !useReducedMotion();
     const listRef = useRef<FlashListRef<Turn>>(null);
     const heightRef = useRef(0);
+    const offsetRef = useRef(0);
     const lastTurnKeyRef = useRef<string | null>(null);
     const [initialIndex] = useState(turns.length - 1);
     const [isLoaded, setIsLoaded] = useState(false);
@@ -41,13 +42,17 @@ export function TurnList({ turns, ...context }: TurnContext & { turns: Turn[] })
         }
     }, [isLoaded, lastTurnKey, lastIndex, shouldFollow, animated]);
 
+    function updateIsNearEnd(contentHeight: number): void {
+        setIsNearEnd(contentHeight - offsetRef.current - heightRef.current < END_DISTANCE);
+    }
+
     function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-        const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
-        setIsNearEnd(contentSize.height - contentOffset.y - layoutMeasurement.height < END_DISTANCE);
+        offsetRef.current = nativeEvent.contentOffset.y;
+        updateIsNearEnd(nativeEvent.contentSize.height);
     }
 
     function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-        if (layout.height < heightRef.current && isNearEnd) {
+        if (layout.height > 0 && layout.height < heightRef.current && isNearEnd) {
             listRef.current?.scrollToEnd({ animated: false });
         }
         heightRef.current = layout.height;
@@ -63,10 +68,11 @@ export function TurnList({ turns, ...context }: TurnContext & { turns: Turn[] })
                 initialScrollIndex={initialIndex}
                 onLoad={() => setIsLoaded(true)}
                 onScroll={handleScroll}
+                onContentSizeChange={(_width, height) => updateIsNearEnd(height)}
                 keyboardDismissMode="on-drag"
                 keyboardShouldPersistTaps="handled"
             />
-            {!isNearEnd && (
+            {isLoaded && !isNearEnd && (
                 <View
                     className="absolute right-4 bottom-3 rounded-full border border-divider bg-raised"
                     style={{ boxShadow: "0 2px 6px rgba(0, 0, 0, 0.14)" }}
