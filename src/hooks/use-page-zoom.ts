@@ -1,6 +1,7 @@
 import { useState } from "react";
+import type { ViewStyle } from "react-native";
 import { Gesture, type ComposedGesture } from "react-native-gesture-handler";
-import { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { useAnimatedStyle, useSharedValue, withTiming, type AnimatedStyle } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { MAX_ZOOM, panView, UNZOOMED_VIEW, zoomView, type Point, type ZoomBounds, type ZoomView } from "@/utils/zoom";
@@ -12,7 +13,7 @@ const SWIPE_DISTANCE = 60;
 interface PageZoom {
     gesture: ComposedGesture;
     /** For the page, which is centred in the view that has `gesture`. */
-    style: ReturnType<typeof useAnimatedStyle>;
+    style: AnimatedStyle<ViewStyle>;
     canZoomIn: boolean;
     canZoomOut: boolean;
     zoomIn(): void;
