@@ -1,19 +1,18 @@
 import { franc } from "franc";
 
 /**
- * The ISO 639-3 codes, as franc names them, of the languages that the app translates.
+ * The languages that the app translates, each as franc's ISO 639-3 code and its BCP 47 tag.
  * Without this restriction franc reports close regional varieties, such as Scots for English.
  */
-const CANDIDATE_LANGUAGES = `
-    afr amh arb azj bel ben bos bul cat ceb ces cmn dan deu ekk ell eng epo fin fra glg guj hat hau heb hin hnj hrv
-    hun hye ibo ind ita jav jpn kan kat kaz khk khm kir kor lao lit lvs mal mar mkd mya nld nob npi nya pan pbu pes
-    plt pol por ron rus sin slk slv sna som sot spa als srp sun swe swh tam tel tgk tgl tha tur uig ukr urd uzn vie
-    xho ydd yor zlm zul
-`
-    .trim()
-    .split(/\s+/);
-/** The codes for which `Intl.Locale` does not give the tag that the app uses. */
-const TAG_BY_LANGUAGE: Record<string, string> = { hnj: "hmn", nob: "no", tgl: "fil", zlm: "ms" };
+const LANGUAGE_PAIRS = `
+    afr:af als:sq amh:am arb:ar azj:az bel:be ben:bn bos:bs bul:bg cat:ca ceb:ceb ces:cs cmn:zh dan:da deu:de
+    ekk:et ell:el eng:en epo:eo fin:fi fra:fr glg:gl guj:gu hat:ht hau:ha heb:he hin:hi hnj:hmn hrv:hr hun:hu
+    hye:hy ibo:ig ind:id ita:it jav:jv jpn:ja kan:kn kat:ka kaz:kk khk:mn khm:km kir:ky kor:ko lao:lo lit:lt
+    lvs:lv mal:ml mar:mr mkd:mk mya:my nld:nl nob:no npi:ne nya:ny pan:pa pbu:ps pes:fa plt:mg pol:pl por:pt
+    ron:ro rus:ru sin:si slk:sk slv:sl sna:sn som:so sot:st spa:es srp:sr sun:su swe:sv swh:sw tam:ta tel:te
+    tgk:tg tgl:fil tha:th tur:tr uig:ug ukr:uk urd:ur uzn:uz vie:vi xho:xh ydd:yi yor:yo zlm:ms zul:zu
+`;
+const TAG_BY_LANGUAGE = new Map(Array.from(LANGUAGE_PAIRS.matchAll(/(\w+):(\w+)/g), ([, code, tag]) => [code, tag]));
 
 /** franc reads no more than this many characters of its input. */
 const SAMPLE_LENGTH = 2048;
@@ -34,7 +33,7 @@ export function detectLanguage(text: string): string | null {
     }
     const letterCountByLanguage = new Map<string, number>();
     for (const sample of samples) {
-        const language = franc(sample, { only: CANDIDATE_LANGUAGES });
+        const language = franc(sample, { only: [...TAG_BY_LANGUAGE.keys()] });
         letterCountByLanguage.set(language, (letterCountByLanguage.get(language) ?? 0) + sample.length);
     }
     letterCountByLanguage.delete("und");
@@ -45,7 +44,7 @@ export function detectLanguage(text: string): string | null {
     if (language === "cmn") {
         return detectChineseScript(samples.join(""));
     }
-    return TAG_BY_LANGUAGE[language] ?? new Intl.Locale(language).language;
+    return TAG_BY_LANGUAGE.get(language) ?? null;
 }
 
 /** Returns the words of evenly spaced excerpts, so that a foreign abstract or bibliography is outvoted. */
