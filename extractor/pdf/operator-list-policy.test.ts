@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
-import { createColumn, createRows, FULL_LINE } from "../layout/testing/factories";
-import { mayContainTable } from "./operator-list-policy";
+import { createColumn, createPage, createRows, createVertical, FULL_LINE } from "../layout/testing/factories";
+import { mayContainTable, mayContinueTable } from "./operator-list-policy";
 
 describe("mayContainTable", () => {
     it("accepts aligned cells", () => {
@@ -17,5 +17,15 @@ describe("mayContainTable", () => {
 
     it("rejects numbered clauses", () => {
         expect(mayContainTable(createRows(Array(3).fill(["4.2", "Rent is due."])))).toBe(false);
+    });
+});
+
+describe("mayContinueTable", () => {
+    it("accepts a grid that reaches the bottom of the page", () => {
+        expect(mayContinueTable(createPage([], { rulings: [createVertical(50, 500, 740)] }))).toBe(true);
+    });
+
+    it("rejects a grid that ends higher up", () => {
+        expect(mayContinueTable(createPage([], { rulings: [createVertical(50, 200, 400)] }))).toBe(false);
     });
 });

@@ -1,16 +1,17 @@
-import { getCenterX, getOverlapX } from "../layout/geometry";
+import { getCenterX, getHeight, getOverlapX, getWidth } from "../layout/geometry";
 import { getDominant, getLast, splitIntoRuns } from "../layout/collections";
-import type { TextSpan } from "../layout/layout-page";
+import type { LayoutPage, TextSpan } from "../layout/layout-page";
 import { isMarkerOnly } from "../layout/text/list-markers";
 import { hasMathSymbol } from "../layout/text/text-patterns";
 
 /** A gap of this width between consecutive spans may separate two cells. */
 const MIN_CELL_GAP_EM = 0.7;
 const MAX_ALIGNMENT_ERROR = 1;
-const MIN_ALIGNED_CELL_COUNT = 3;
+const MIN_ALIGNED_CELL_COUNT = 2;
 const MAX_SAME_LINE_OFFSET_EM = 0.5;
 const WORD = /\p{L}{4}|\p{Ideographic}{2}/u;
 const WRAPPED_CELL_RISE_EM = { min: 0.9, max: 25 };
+const MIN_CONTINUED_TABLE_BOTTOM_SHARE = 0.8;
 
 /** Returns whether the content order of spans repeatedly jumps across a gap to cells that line up in a column. */
 export function mayContainTable(spans: readonly TextSpan[]): boolean {
@@ -25,6 +26,13 @@ export function mayContainTable(spans: readonly TextSpan[]): boolean {
     return (
         alignedCells.length >= MIN_ALIGNED_CELL_COUNT ||
         spans.some((span, index) => index > 0 && followsWrappedCell(spans[index - 1], span))
+    );
+}
+
+/** Returns whether vertical rulings run into the bottom of page, so that a table may continue on the next one. */
+export function mayContinueTable({ rulings, height }: LayoutPage): boolean {
+    return rulings.some(
+        (ruling) => getHeight(ruling) > getWidth(ruling) && ruling.bottom >= height * MIN_CONTINUED_TABLE_BOTTOM_SHARE,
     );
 }
 

@@ -6,7 +6,7 @@ import { FontRegistry } from "./fonts";
 import { type FormAnnotation, readFormValues } from "./form-values";
 import { needsGlyphRepair, repairRuns } from "./glyph-repair";
 import { type PageGraphics, readGraphics } from "./graphics";
-import { findLineSettingSpans, mayContainTable } from "./operator-list-policy";
+import { findLineSettingSpans, mayContainTable, mayContinueTable } from "./operator-list-policy";
 import { readTaggedElements, type StructureNode } from "./structure-tree";
 import { isGarbledText } from "./text-quality";
 import { findMainRotation, readTextRuns, type TextContent, type TextRun } from "./text-runs";
@@ -66,7 +66,10 @@ export async function readPdfPages(
             // pdf.js's worker parses the next page while this thread converts the current one.
             nextSource = loadPageSource(pdf, pageNumber + 1, context);
         }
-        const [{ layoutPage, needsRecognition }] = await Promise.all([readPage(source, context.fonts), nextSource]);
+        const [{ layoutPage, needsRecognition }] = await Promise.all([
+            readPage(source, context.fonts, result.pages.at(-1)),
+            nextSource,
+        ]);
         source.page.cleanup();
         result.pages.push(layoutPage);
         if (needsRecognition) {
@@ -91,14 +94,18 @@ async function loadPageSource(
     return { page, content, tree, annotations };
 }
 
-async function readPage({ page, content, tree, annotations }: PageSource, fonts: FontRegistry): Promise<PageResult> {
+async function readPage(
+    { page, content, tree, annotations }: PageSource,
+    fonts: FontRegistry,
+    previousPage: LayoutPage | undefined,
+): Promise<PageResult> {
     const textRuns = readTextRuns(content);
     const fontSize = textRuns.length > 0 ? getDominant(textRuns, (run) => run.fontSize) : DEFAULT_FONT_SIZE;
     const runs = [...textRuns, ...readFormValues(annotations, fontSize)];
     const view = page.getViewport({ scale: 1, rotation: findMainRotation(textRuns, page.rotate) });
     let spans = createTextSpans(runs, view, fonts);
     let graphics: PageGraphics = { rulings: [], shapes: [], images: [] };
-    if (needsOperatorList(runs, spans, fonts)) {
+    if (needsOperatorList(runs, spans, fonts) || (previousPage && mayContinueTable(previousPage))) {
         const operators = await page.getOperatorList({ annotationMode: AnnotationMode.DISABLE });
         await fonts.resolveFonts(page, operators);
         graphics = readGraphics(operators, view.transform);

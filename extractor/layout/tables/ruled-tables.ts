@@ -20,6 +20,8 @@ export interface RuledTables {
 /** A plotted curve covers this range of a chart's width and height; an icon is smaller, and a frame larger. */
 const PLOT_SIZE_SHARE = { min: 0.25, max: 0.95 };
 const MIN_FILLED_STRIPE_SHARE = 0.75;
+/** A grid with no more rows may be only the shaded part of a striped table. */
+const MAX_STRIPE_ROW_COUNT = 3;
 
 /** Extracts the tables that rulings draw: full grids, and stacks of horizontal rules. */
 export function findRuledTables(pageSpans: TextSpan[], rulings: RulingSet, shapes: readonly Box[]): RuledTables {
@@ -43,9 +45,15 @@ export function findRuledTables(pageSpans: TextSpan[], rulings: RulingSet, shape
     }
     const stacks = findRuleStackTables(rulings.horizontals, pageSpans).filter((table) => !hasPlot(table, shapes));
     const gridIndexes = new Set(grids.flatMap(getSourceIndexes));
+    // The first candidate that claims a span keeps it.
     const takenIndexes = new Set<number>();
     const tables: Table[] = [];
-    for (const table of [...stacks.filter((stack) => addsRows(stack, gridIndexes)), ...grids]) {
+    const candidates = [
+        ...grids.filter((grid) => grid.rows.length > MAX_STRIPE_ROW_COUNT),
+        ...stacks.filter((stack) => addsRows(stack, gridIndexes)),
+        ...grids,
+    ];
+    for (const table of candidates) {
         const indexes = getSourceIndexes(table);
         if (!indexes.some((index) => takenIndexes.has(index))) {
             indexes.forEach((index) => takenIndexes.add(index));

@@ -4,7 +4,7 @@ import { endsWithLeader, hasMathSymbol, isNumericValue, isPageNumber, startsLowe
 import { isMarkerOnly } from "../text/list-markers";
 import { getFilledShare } from "./table-cells";
 
-const MIN_FILLED_SHARE = { ruled: 0.4, unruled: 0.55, numeric: 0.85, symbolic: 0.9 };
+const MIN_FILLED_SHARE = { ruled: 0.4, unruled: 0.55, numeric: 0.7, symbolic: 0.9 };
 const MIN_LABEL_SHARE = 0.7;
 const MAX_FORMULA_ROW_SHARE = 0.4;
 const MIN_RECORD_COUNT = 2;
@@ -35,7 +35,7 @@ export function isPlausibleTable(table: Table, isRuled: boolean): boolean {
         return false;
     }
     if (isRuled) {
-        return !isChartLike(table);
+        return (hasWordHeaders(rows) && hasWords(rows)) || getFilledShare(table) >= MIN_FILLED_SHARE.symbolic;
     }
     const isOtherText = isList(rows) || isFormulas(rows) || isJustifiedText(rows) || isCode(table, rows);
     return hasWordHeaders(rows) && hasWords(rows) && !isOtherText;
