@@ -4,7 +4,7 @@ import { getLocales } from "expo-localization";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 
-import en from "@/locales/en";
+import en from "@/locales/en.json";
 
 export const RESOURCES = { en: { translation: en } };
 

@@ -7,7 +7,7 @@ import { ChannelIcon } from "@/components/channel/ChannelIcon";
 import { MemberRow } from "@/components/channel/MemberRow";
 import { RowDivider } from "@/components/channel/RowDivider";
 import { TooFewMembersNotice } from "@/components/channel/TooFewMembersNotice";
-import { TextAction } from "@/components/chat/TextAction";
+import { TextAction } from "@/components/controls/TextAction";
 import { Button } from "@/components/controls/Button";
 import { IconButton } from "@/components/controls/IconButton";
 import { QuotaNote } from "@/components/plan/QuotaNote";

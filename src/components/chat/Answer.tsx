@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { AnswerNotes } from "@/components/chat/AnswerNotes";
 import { CitationChip } from "@/components/chat/CitationChip";
-import { TextAction } from "@/components/chat/TextAction";
+import { TextAction } from "@/components/controls/TextAction";
 import { AppText } from "@/components/ui/AppText";
 import { Notice } from "@/components/ui/Notice";
 import { useCopyText } from "@/hooks/use-copy-text";

@@ -2,7 +2,7 @@ import { t } from "i18next";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { TextAction } from "@/components/chat/TextAction";
+import { TextAction } from "@/components/controls/TextAction";
 import { AppText } from "@/components/ui/AppText";
 import type { MessageRecord } from "@/models/message";
 import { getErrorCodeMessage } from "@/utils/error-message";
