@@ -7,9 +7,9 @@ import { IncomingFileNotice } from "@/components/add/IncomingFileNotice";
 import { Button } from "@/components/controls/Button";
 import { AppText } from "@/components/ui/AppText";
 import { BottomBar } from "@/components/ui/BottomBar";
-import { Icon } from "@/components/ui/Icon";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
+import { Logo } from "@/components/welcome/Logo";
 import { SignInButton } from "@/components/welcome/SignInButton";
 import { WelcomeIllustration } from "@/components/welcome/WelcomeIllustration";
 import { WelcomeSteps } from "@/components/welcome/WelcomeSteps";
@@ -24,12 +24,7 @@ export default function WelcomeScreen(): ReactNode {
     return (
         <Screen>
             <ScrollView contentContainerStyle={{ flexGrow: 1, gap: 20, padding: 16 }}>
-                <View className="flex-row items-center gap-2">
-                    <Icon name="leaf" size={24} color="primary" />
-                    <AppText variant="subtitle" color="primary">
-                        {t("common.appName")}
-                    </AppText>
-                </View>
+                <Logo />
                 <View className="grow justify-center gap-6 px-1">
                     <WelcomeIllustration />
                     <AppText variant="display" role="heading" maxFontSizeMultiplier={1.4}>

@@ -27,9 +27,9 @@ export function formatRecentDate(isoTime: string, now: Date = new Date()): strin
     return formatDate(date, { day: "numeric", month: "short", year });
 }
 
-/** Formats a time as its day and month, such as "February 4". */
+/** Formats a time as its day and month, such as "February 4", which does not break across lines. */
 export function formatDayAndMonth(isoTime: string): string {
-    return formatDate(new Date(isoTime), { day: "numeric", month: "long" });
+    return formatDate(new Date(isoTime), { day: "numeric", month: "long" }).replaceAll(" ", "\u00a0");
 }
 
 /** Formats a file size in KB or MB, rounded up so that a size over a limit never reads as equal to it. */

@@ -40,9 +40,15 @@ export function getDeviceLanguage(): LanguageCode {
     return matchLanguage(getLocales()[0].languageTag) ?? "en";
 }
 
-/** Returns the name of `code` in the interface language. */
-export function getLanguageName(code: LanguageCode): string {
+/** Returns the name of `code` as it stands inside a sentence, which in Spanish and French is in lower case. */
+export function getInlineLanguageName(code: LanguageCode): string {
     return NAMES[code][getInterfaceLanguage()];
+}
+
+/** Returns the name of `code` as a label, in the interface language. */
+export function getLanguageName(code: LanguageCode): string {
+    const name = getInlineLanguageName(code);
+    return name.charAt(0).toUpperCase() + name.slice(1);
 }
 
 /** Returns the name of a detected language, or null if none was detected or it is not a target language. */

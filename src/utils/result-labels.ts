@@ -1,12 +1,12 @@
 import { t } from "i18next";
 
 import type { Result } from "@/models/api";
-import { getLanguageName } from "@/utils/languages";
+import { getInlineLanguageName } from "@/utils/languages";
 
 /** Names a Result, such as "German translation" or "Short summary". */
 export function getResultName(result: Result): string {
     return result.kind === "translation"
-        ? t("result.translationName", { language: getLanguageName(result.targetLanguage) })
+        ? t("result.translationName", { language: getInlineLanguageName(result.targetLanguage) })
         : t(`result.summaryNames.${result.summaryLength ?? "standard"}`);
 }
 

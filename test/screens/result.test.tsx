@@ -67,6 +67,14 @@ it("names the original's number in a warning", async () => {
     expect(await screen.findByText("Check this: the original says 2.820")).toBeOnTheScreen();
 });
 
+it("says which pages a summary leaves out", async () => {
+    const sections = [createResultSection({ warnings: [{ code: "blocked", values: ["12–14", "30"] }] })];
+
+    (await prepareResult({ kind: "summary", summaryLength: "short", sections })).render();
+
+    expect(await screen.findByText(/declined some text on p\. 12–14, 30/)).toBeOnTheScreen();
+});
+
 it("exports a summary under the Document's title", async () => {
     const account = createAccount({ plan: "pro", canExport: true });
     const { server, services, render } = await prepareResult({ kind: "summary", summaryLength: "short" }, { account });

@@ -5,7 +5,7 @@ import { ScrollView, View } from "react-native";
 
 import { ChannelIcon } from "@/components/channel/ChannelIcon";
 import { MemberRow } from "@/components/channel/MemberRow";
-import { RowDivider } from "@/components/channel/RowDivider";
+import { RowDivider } from "@/components/ui/RowDivider";
 import { TooFewMembersNotice } from "@/components/channel/TooFewMembersNotice";
 import { TextAction } from "@/components/controls/TextAction";
 import { Button } from "@/components/controls/Button";

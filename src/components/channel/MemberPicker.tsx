@@ -5,7 +5,7 @@ import { Keyboard, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { MemberRow } from "@/components/channel/MemberRow";
-import { RowDivider } from "@/components/channel/RowDivider";
+import { RowDivider } from "@/components/ui/RowDivider";
 import { SearchField } from "@/components/controls/SearchField";
 import { AppText } from "@/components/ui/AppText";
 import { GroupLabel } from "@/components/ui/GroupLabel";

@@ -30,10 +30,10 @@ export function TextAction({
             aria-label={spokenLabel}
             disabled={isDisabled}
             onPress={() => onPress()}
-            className={`min-h-11 min-w-11 flex-row items-center justify-end gap-1.5 ${isDisabled ? "opacity-40" : "active:opacity-60"}`}
+            className={`min-h-11 min-w-11 shrink flex-row items-center justify-end gap-1.5 ${isDisabled ? "opacity-40" : "active:opacity-60"}`}
         >
             {icon && <Icon name={icon} size={15} color={color} />}
-            <AppText variant="cellStrong" color={color}>
+            <AppText variant="cellStrong" color={color} className="shrink">
                 {label}
             </AppText>
         </Pressable>

@@ -40,9 +40,9 @@ function LanguageRow({
         >
             <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
                 <AppText variant={isSelected ? "button" : "message"} color={isSelected ? "primary" : "foreground"}>
-                    {name.charAt(0).toUpperCase() + name.slice(1)}
+                    {name}
                 </AppText>
-                {nativeName !== name && (
+                {nativeName.toLowerCase() !== name.toLowerCase() && (
                     <AppText variant="cell" color="foregroundSecondary">
                         {nativeName}
                     </AppText>

@@ -8,7 +8,7 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { useResultState } from "@/hooks/use-result-polling";
 import type { DocumentRecord } from "@/models/document";
 import { getResultProgress, isResultActive, type ResultRecord } from "@/models/result";
-import { getLanguageName } from "@/utils/languages";
+import { getInlineLanguageName, getLanguageName } from "@/utils/languages";
 import { getResultName } from "@/utils/result-labels";
 
 const MAX_BADGE_COUNT = 3;
@@ -19,7 +19,7 @@ function UnfinishedStatus({ result }: { result: ResultRecord }): ReactNode {
         return <Badge tone="warning" label={t("library.unfinished", { name: getResultName(result) })} />;
     }
     const fraction = getResultProgress(result);
-    const language = getLanguageName(result.targetLanguage);
+    const language = getInlineLanguageName(result.targetLanguage);
     const label =
         result.kind === "translation" ? t("library.translating", { language, fraction }) : t("library.summarizing");
     return (

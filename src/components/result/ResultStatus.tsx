@@ -1,7 +1,8 @@
 import { useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Pressable, View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 
+import { TextAction } from "@/components/controls/TextAction";
 import { AppText } from "@/components/ui/AppText";
 import { Notice } from "@/components/ui/Notice";
 import { ProgressBar } from "@/components/ui/ProgressBar";
@@ -34,16 +35,7 @@ function Progress({ result }: { result: ResultRecord }): ReactNode {
                 <AppText aria-live="polite" variant="meta" color="foregroundSecondary" className="flex-1">
                     {label}
                 </AppText>
-                <Pressable
-                    role="button"
-                    disabled={stop.isPending}
-                    onPress={() => stop.mutate()}
-                    className="min-h-11 min-w-11 items-end justify-center active:opacity-60"
-                >
-                    <AppText variant="cellStrong" color="primary">
-                        {t("result.stop")}
-                    </AppText>
-                </Pressable>
+                <TextAction label={t("result.stop")} isDisabled={stop.isPending} onPress={stop.mutate} />
             </View>
             <ProgressBar fraction={getResultProgress(result)} label={label} />
         </View>

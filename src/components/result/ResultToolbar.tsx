@@ -10,12 +10,13 @@ import { useExportResult, useShareResultText } from "@/hooks/use-sharing";
 import { formatSectionsAsText } from "@/models/section-text";
 import type { ViewerSection } from "@/models/viewer-items";
 
-/** Copy, Export PDF, Share and Delete. Copy and Share take `sections`. */
-export function ResultToolbar({
-    document,
-    result,
-    sections,
-}: ResultScreenProps & { sections: ViewerSection[] }): ReactNode {
+interface ResultToolbarProps extends ResultScreenProps {
+    sections: ViewerSection[];
+    note?: string | null;
+}
+
+/** Copy, Export PDF, Share and Delete. Copy and Share take the text of `sections`, followed by `note`. */
+export function ResultToolbar({ document, result, sections, note }: ResultToolbarProps): ReactNode {
     const { t } = useTranslation();
     const isOnline = useIsOnline();
     const copyText = useCopyText();
@@ -23,6 +24,7 @@ export function ResultToolbar({
     const { exportResult, isExporting } = useExportResult(document, result);
     const deleteResult = useDeleteResult(result);
     const isEmpty = sections.length === 0;
+    const getText = (): string => formatSectionsAsText(sections) + (note ? `\n\n${note}` : "");
     return (
         <Toolbar
             actions={[
@@ -30,7 +32,7 @@ export function ResultToolbar({
                     icon: "copy-outline",
                     label: t("common.copy"),
                     isDisabled: isEmpty,
-                    onPress: () => copyText(formatSectionsAsText(sections)),
+                    onPress: () => copyText(getText()),
                 },
                 {
                     icon: "download-outline",
@@ -43,7 +45,7 @@ export function ResultToolbar({
                     icon: "share-outline",
                     label: t("common.share"),
                     isDisabled: isEmpty,
-                    onPress: () => shareText.mutate(formatSectionsAsText(sections)),
+                    onPress: () => shareText.mutate(getText()),
                 },
                 { icon: "trash-outline", label: t("common.delete"), onPress: deleteResult },
             ]}

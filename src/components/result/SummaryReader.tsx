@@ -11,6 +11,7 @@ import { ResultToolbar } from "@/components/result/ResultToolbar";
 import { TextSkeleton } from "@/components/skeletons/TextSkeleton";
 import { AppText } from "@/components/ui/AppText";
 import { GroupLabel } from "@/components/ui/GroupLabel";
+import { Notice } from "@/components/ui/Notice";
 import { OfflineBanner } from "@/components/ui/OfflineBanner";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { MarkedText } from "@/components/viewer/MarkedText";
@@ -38,6 +39,8 @@ export function SummaryReader({
 
     const overview = sections.filter((section) => section.kind !== "list");
     const keyPoints = sections.filter((section) => section.kind === "list");
+    const omittedPages = sections.flatMap((section) => section.warnings).flatMap((warning) => warning.values);
+    const omissionNote = omittedPages.length > 0 ? t("result.omittedPages", { pages: omittedPages.join(", ") }) : null;
     const minuteCount = Math.ceil(
         sections.reduce((total, { text }) => total + text.length, 0) / CHARACTERS_READ_PER_MINUTE,
     );
@@ -64,6 +67,7 @@ export function SummaryReader({
                 {overview.map(({ order, text }) => (
                     <MarkedText key={order} text={text} variant="reading" scale={scale} />
                 ))}
+                {omissionNote && <Notice tone="warning" message={omissionNote} />}
                 {keyPoints.length > 0 && <GroupLabel>{t("result.keyPoints")}</GroupLabel>}
                 <View>
                     {keyPoints.map(({ order, text, sourceSectionIds }) => (
@@ -78,7 +82,7 @@ export function SummaryReader({
                     {state === "done" && <AiNote />}
                 </View>
             </ScrollView>
-            <ResultToolbar document={document} result={result} sections={sections} />
+            <ResultToolbar document={document} result={result} sections={sections} note={omissionNote} />
         </>
     );
 }

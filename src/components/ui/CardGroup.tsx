@@ -2,6 +2,7 @@ import { Children, Fragment, type PropsWithChildren, type ReactNode } from "reac
 import { View } from "react-native";
 
 import { GroupLabel } from "@/components/ui/GroupLabel";
+import { RowDivider } from "@/components/ui/RowDivider";
 
 /** A card whose children are rows divided by hairlines, under an optional label. */
 export function CardGroup({ label, children }: PropsWithChildren<{ label?: string }>): ReactNode {
@@ -11,7 +12,7 @@ export function CardGroup({ label, children }: PropsWithChildren<{ label?: strin
             <View className="overflow-hidden rounded-card bg-surface">
                 {Children.toArray(children).map((row, index) => (
                     <Fragment key={index}>
-                        {index > 0 && <View className="mx-4 h-px bg-divider" />}
+                        {index > 0 && <RowDivider />}
                         {row}
                     </Fragment>
                 ))}

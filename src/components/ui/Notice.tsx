@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
+import { TextAction } from "@/components/controls/TextAction";
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { useColors } from "@/context/theme-context";
@@ -32,16 +33,9 @@ export function Notice({ message, tone = "neutral", icon, action }: NoticeProps)
                 {message}
             </AppText>
             {action && (
-                <Pressable
-                    role="button"
-                    disabled={action.isDisabled}
-                    onPress={action.onPress}
-                    className={`min-h-11 max-w-[40%] min-w-11 items-center justify-center px-1 ${action.isDisabled ? "opacity-40" : "active:opacity-60"}`}
-                >
-                    <AppText variant="bodyStrong" color={tone === "neutral" ? "primary" : foreground}>
-                        {action.label}
-                    </AppText>
-                </Pressable>
+                <View className="max-w-[40%] pr-1">
+                    <TextAction {...action} color={tone === "neutral" ? "primary" : foreground} />
+                </View>
             )}
         </View>
     );

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { ChannelRow } from "@/components/channel/ChannelRow";
 import { ChannelsEmptyState } from "@/components/channel/ChannelsEmptyState";
-import { RowDivider } from "@/components/channel/RowDivider";
+import { RowDivider } from "@/components/ui/RowDivider";
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "@/components/controls/FloatingButton";
 import { OfflineBanner } from "@/components/ui/OfflineBanner";
 import { Screen } from "@/components/ui/Screen";
