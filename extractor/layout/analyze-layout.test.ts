@@ -80,7 +80,9 @@ const scatteredDocument = fc.array(scatteredPage, { minLength: 1, maxLength: 3 }
     });
 });
 
-/** Sets paragraphs of lineCounts full lines and a short last one in columns, on pages with a header and a page number. */
+/**
+ * Sets paragraphs of lineCounts full lines and a short last one in columns, on pages with a header and a page number.
+ */
 function typesetDocument(lineCounts: number[], columnCount: number) {
     const linesPerColumn = 14;
     const getWord = createWordSource();

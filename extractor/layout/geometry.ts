@@ -69,3 +69,12 @@ export function getArea(box: Box): number {
 export function getTotalArea(boxes: readonly Box[]): number {
     return boxes.reduce((sum, box) => sum + getArea(box), 0);
 }
+
+/** Returns whether the left edges, the centers or the right edges of two boxes are at most tolerance apart. */
+export function isAlignedX(first: Box, second: Box, tolerance: number): boolean {
+    return (
+        Math.abs(first.left - second.left) <= tolerance ||
+        Math.abs(first.right - second.right) <= tolerance ||
+        Math.abs(getCenterX(first) - getCenterX(second)) <= tolerance
+    );
+}

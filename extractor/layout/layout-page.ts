@@ -30,7 +30,9 @@ export interface TextSpan extends Box {
 /** The marked-content IDs of a tagged table's text, by row and cell. */
 export type TaggedRows = string[][][];
 
-/** A block-level element of a tagged PDF, with the marked-content IDs of its text. A group is text of no stated role. */
+/**
+ * A block-level element of a tagged PDF, with the marked-content IDs of its text. A group is text of no stated role.
+ */
 export type TaggedElement =
     | { kind: "heading" | "list"; level: number; contentIds: string[] }
     | { kind: "paragraph" | "note" | "group"; contentIds: string[] }

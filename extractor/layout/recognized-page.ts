@@ -1,7 +1,7 @@
 import { getLast, splitIntoRuns } from "./collections";
 import { getBounds, getOverlapX } from "./geometry";
 import { ASCENT_EM, DESCENT_EM, type Font, type LayoutPage, type TextSpan } from "./layout-page";
-import { estimateBaseline, estimateFontSizes } from "./recognition/estimate-type";
+import { estimateBaseline, estimateFontSizes } from "./recognition/font-metrics";
 import { straightenPage, type Word } from "./recognition/straighten-page";
 import { getWordSeparator } from "./text/scripts";
 

@@ -29,3 +29,9 @@ export function transformPoint(matrix: Matrix, x: number, y: number): Point {
 export function getPointBounds(points: readonly Point[]): Box {
     return getBounds(points.map(({ x, y }) => ({ left: x, top: y, right: x, bottom: y })));
 }
+
+/** Returns the transform that turns counter-clockwise by degrees, where y grows downwards, and then moves by (x, y). */
+export function createRotation(degrees: number, x: number, y: number): Matrix {
+    const radians = (degrees * Math.PI) / 180;
+    return [Math.cos(radians), -Math.sin(radians), Math.sin(radians), Math.cos(radians), x, y];
+}

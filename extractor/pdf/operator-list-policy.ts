@@ -1,4 +1,4 @@
-import { getCenterX, getHeight, getOverlapX, getWidth } from "../layout/geometry";
+import { getHeight, getOverlapX, getWidth, isAlignedX } from "../layout/geometry";
 import { getDominant, getLast, splitIntoRuns } from "../layout/collections";
 import type { LayoutPage, TextSpan } from "../layout/layout-page";
 import { isMarkerOnly } from "../layout/text/list-markers";
@@ -7,22 +7,19 @@ import { hasMathSymbol } from "../layout/text/text-patterns";
 /** A gap of this width between consecutive spans may separate two cells. */
 const MIN_CELL_GAP_EM = 0.7;
 const MAX_ALIGNMENT_ERROR = 1;
-const MIN_ALIGNED_CELL_COUNT = 2;
+const MIN_ALIGNED_CELL_COUNT = 3;
 const MAX_SAME_LINE_OFFSET_EM = 0.5;
 const WORD = /\p{L}{4}|\p{Ideographic}{2}/u;
 const WRAPPED_CELL_RISE_EM = { min: 0.9, max: 25 };
 const MIN_CONTINUED_TABLE_BOTTOM_SHARE = 0.8;
+const MIN_HEADING_SIZE_RATIO = 0.85;
 
 /** Returns whether the content order of spans repeatedly jumps across a gap to cells that line up in a column. */
 export function mayContainTable(spans: readonly TextSpan[]): boolean {
     const cells = spans.filter((span, index) => index > 0 && isCellJump(spans[index - 1], span));
-    const isInSameColumn = (first: TextSpan, second: TextSpan): boolean =>
-        Math.min(
-            Math.abs(first.left - second.left),
-            Math.abs(first.right - second.right),
-            Math.abs(getCenterX(first) - getCenterX(second)),
-        ) <= MAX_ALIGNMENT_ERROR;
-    const alignedCells = cells.filter((cell) => cells.some((other) => other !== cell && isInSameColumn(cell, other)));
+    const alignedCells = cells.filter((cell) =>
+        cells.some((other) => other !== cell && isAlignedX(cell, other, MAX_ALIGNMENT_ERROR)),
+    );
     return (
         alignedCells.length >= MIN_ALIGNED_CELL_COUNT ||
         spans.some((span, index) => index > 0 && followsWrappedCell(spans[index - 1], span))
@@ -42,9 +39,10 @@ export function findLineSettingSpans(spans: readonly TextSpan[]): TextSpan[] {
         spans,
         (span, line) => Math.abs(span.baseline - getLast(line).baseline) > span.fontSize * MAX_SAME_LINE_OFFSET_EM,
     );
+    const minFontSize = spans.length > 0 ? getDominant(spans, (span) => span.fontSize) * MIN_HEADING_SIZE_RATIO : 0;
     return lines.flatMap((line) => {
         const font = getDominant(line, (span) => span.font);
-        return line.filter((span) => span.font === font && WORD.test(span.text));
+        return line.filter((span) => span.font === font && span.fontSize >= minFontSize && WORD.test(span.text));
     });
 }
 

@@ -7,7 +7,9 @@ import {
     PDFOperatorNames,
     type PDFPage,
     rgb,
+    setTextRenderingMode,
     StandardFonts,
+    TextRenderingMode,
 } from "pdf-lib";
 import { getDocument, VerbosityLevel } from "pdfjs-dist/legacy/build/pdf.mjs";
 import { describe, expect, it, vi } from "vitest";
@@ -84,6 +86,13 @@ describe("readPdfPages", () => {
         const { pdf, page } = await createPdf();
         page.drawText(SENTENCE, { x: 300, y: 400, maxWidth: 250, rotate: degrees(angle) });
         expect((await readPdf(pdf)).sections).toEqual([{ kind: "paragraph", text: SENTENCE, page: 1 }]);
+    });
+
+    it("keeps the ends of a skewed line together", async () => {
+        const { pdf, page } = await createPdf();
+        page.drawText("Rent", { x: 50, y: 600, rotate: degrees(2) });
+        page.drawText("Monthly", { x: 450, y: 614, rotate: degrees(2) });
+        expect((await readPdf(pdf)).sections[0].text).toBe("Rent Monthly");
     });
 
     it("keeps a rotated stamp out of the sentence beside it", async () => {
@@ -169,6 +178,16 @@ describe("readPdfPages", () => {
         const { pdf, page } = await createPdf();
         drawText(page, '7K#H$ W%H&Q !"#$% '.repeat(10), 50, 600);
         expect((await readPdf(pdf)).pageNumbersToRecognize).toEqual([1]);
+    });
+
+    it("keeps a paragraph whole in a searchable scan whose lines vary in size", async () => {
+        const { pdf, page } = await createPdf();
+        await drawScan(pdf, page);
+        page.pushOperators(setTextRenderingMode(TextRenderingMode.Invisible));
+        [10, 12, 10].forEach((size, index) =>
+            page.drawText(SENTENCE.slice(4, 50), { x: 50, y: 600 - index * 13, size }),
+        );
+        expect((await readPdf(pdf)).sections).toHaveLength(1);
     });
 
     it("reports each completed page", async () => {

@@ -1,19 +1,21 @@
 import { AnnotationMode, type PDFDocumentProxy, type PDFPageProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
-import { countCharacters, getDominant } from "../layout/collections";
-import { getTotalArea } from "../layout/geometry";
+import { getDominant } from "../layout/collections";
 import type { LayoutPage, TextSpan } from "../layout/layout-page";
 import { FontRegistry } from "./fonts";
 import { type FormAnnotation, readFormValues } from "./form-values";
 import { needsGlyphRepair, repairRuns } from "./glyph-repair";
 import { type PageGraphics, readGraphics } from "./graphics";
 import { findLineSettingSpans, mayContainTable, mayContinueTable } from "./operator-list-policy";
+import { hasOnlyStamp, hasRecognizedTextLayer, isImageOnly, levelFontSizes } from "./scanned-pages";
 import { readTaggedElements, type StructureNode } from "./structure-tree";
 import { isGarbledText } from "./text-quality";
-import { findMainRotation, readTextRuns, type TextContent, type TextRun } from "./text-runs";
-import { createTextSpans } from "./text-spans";
+import { readTextRuns, type TextContent, type TextRun } from "./text-runs";
+import { createPageView, createTextSpans } from "./text-spans";
 
 export interface PdfPages {
-    /** Every page, in order. A page to recognize keeps whatever text it has, for use when recognition is not possible. */
+    /**
+     * Every page, in order. A page to recognize keeps whatever text it has, for use when recognition is not possible.
+     */
     pages: LayoutPage[];
     /** The 1-based pages that are only an image or whose text layer is garbled. */
     pageNumbersToRecognize: number[];
@@ -38,14 +40,6 @@ interface PageResult {
 }
 
 const DEFAULT_FONT_SIZE = 10;
-/** A scanned page can carry this much real text, such as a page number or a scanner's stamp. */
-const MAX_STAMP_CHARACTER_COUNT = 80;
-/** An image that covers this share of a page with no more text than a stamp is a scan. */
-const MIN_SCAN_AREA_SHARE = 0.7;
-/** A page without text that has this many curved shapes shows text converted to outlines. */
-const MIN_OUTLINED_GLYPH_COUNT = 30;
-/** Beside a stamp it takes more, because a drawing with a short caption has many shapes too. */
-const MIN_OUTLINED_PAGE_GLYPH_COUNT = 1000;
 
 /** Reads the positioned text, rulings and structure tree of every page of pdf. */
 export async function readPdfPages(
@@ -102,14 +96,16 @@ async function readPage(
     const textRuns = readTextRuns(content);
     const fontSize = textRuns.length > 0 ? getDominant(textRuns, (run) => run.fontSize) : DEFAULT_FONT_SIZE;
     const runs = [...textRuns, ...readFormValues(annotations, fontSize)];
-    const view = page.getViewport({ scale: 1, rotation: findMainRotation(textRuns, page.rotate) });
+    const view = createPageView(page, textRuns);
     let spans = createTextSpans(runs, view, fonts);
     let graphics: PageGraphics = { rulings: [], shapes: [], images: [] };
-    if (needsOperatorList(runs, spans, fonts) || (previousPage && mayContinueTable(previousPage))) {
+    let isRecognized = false;
+    if (needsOperatorList(runs, spans, fonts, previousPage)) {
         const operators = await page.getOperatorList({ annotationMode: AnnotationMode.DISABLE });
         await fonts.resolveFonts(page, operators);
         graphics = readGraphics(operators, view.transform);
-        spans = createTextSpans(repairRuns(runs, operators), view, fonts);
+        isRecognized = hasRecognizedTextLayer(operators);
+        spans = createTextSpans(isRecognized ? levelFontSizes(runs) : repairRuns(runs, operators), view, fonts);
     }
     const layoutPage: LayoutPage = {
         pageNumber: page.pageNumber,
@@ -119,33 +115,24 @@ async function readPage(
         rulings: graphics.rulings,
         shapes: graphics.shapes,
         taggedElements: tree ? readTaggedElements(tree) : [],
-        isRecognized: false,
+        isRecognized,
     };
     const decodedText = content.items.map((item) => ("str" in item ? item.str : "")).join(" ");
     return { layoutPage, needsRecognition: isImageOnly(layoutPage, graphics) || isGarbledText(decodedText) };
 }
 
 /** The operator list costs about as much as the text, so it is loaded only for a page that needs it. */
-function needsOperatorList(runs: TextRun[], spans: TextSpan[], fonts: FontRegistry): boolean {
+function needsOperatorList(
+    runs: TextRun[],
+    spans: TextSpan[],
+    fonts: FontRegistry,
+    previousPage: LayoutPage | undefined,
+): boolean {
     return (
+        (previousPage !== undefined && (previousPage.isRecognized || mayContinueTable(previousPage))) ||
         hasOnlyStamp(spans) ||
         findLineSettingSpans(spans).some((span) => !fonts.isResolved(span.font)) ||
         mayContainTable(spans) ||
         runs.some(needsGlyphRepair)
-    );
-}
-
-function hasOnlyStamp(spans: TextSpan[]): boolean {
-    return countCharacters(spans) <= MAX_STAMP_CHARACTER_COUNT;
-}
-
-function isImageOnly(page: LayoutPage, { images, shapes }: PageGraphics): boolean {
-    if (page.spans.length === 0) {
-        return images.length > 0 || shapes.length >= MIN_OUTLINED_GLYPH_COUNT;
-    }
-    const imageArea = getTotalArea(images);
-    return (
-        hasOnlyStamp(page.spans) &&
-        (imageArea >= page.width * page.height * MIN_SCAN_AREA_SHARE || shapes.length >= MIN_OUTLINED_PAGE_GLYPH_COUNT)
     );
 }

@@ -19,24 +19,19 @@ const MAX_CONTENTS_TITLE_LENGTH = 40;
 /** Corrects the headings among the blocks of one page from their neighbors. */
 export function refineHeadings(blocks: Block[]): Block[] {
     const merged = splitIntoRuns(blocks, (block, run) => !continuesHeading(block, getLast(run))).map(mergeHeadingParts);
-    const demoted = new Set(
-        splitIntoRuns(merged, (block, [first]) => !isUntaggedHeading(block) || !isUntaggedHeading(first)).flatMap(
-            findFalseHeadings,
-        ),
+    const headingRuns = splitIntoRuns(
+        merged,
+        (block, [first]) => !isUntaggedHeading(block) || !isUntaggedHeading(first),
     );
+    const falseHeadings = new Set(headingRuns.flatMap(findFalseHeadings));
     return merged.map((block, index) => {
         if (block.kind === "table") {
             return block;
         }
-        const role = findContentsRole(block, merged[index - 1], merged[index + 1]);
-        return {
-            ...block,
-            role:
-                role ??
-                (demoted.has(block) || isFigureLabel(block, merged[index - 1], merged[index + 1])
-                    ? getDemotedRole(block)
-                    : block.role),
-        };
+        const [previous, next] = [merged[index - 1], merged[index + 1]];
+        const isDemoted = falseHeadings.has(block) || isFigureLabel(block, previous, next);
+        const role = findContentsRole(block, previous, next) ?? (isDemoted ? getDemotedRole(block) : block.role);
+        return { ...block, role };
     });
 }
 
@@ -70,12 +65,12 @@ function continuesHeading(block: Block, previous: Block): boolean {
     return (
         isUntaggedHeading(previous) &&
         gapEm <= MAX_HEADING_LINE_GAP_EM &&
-        hasSameType(block, previous) &&
+        hasSameFont(block, previous) &&
         parseHeadingMarker(block.lines[0].text) === undefined
     );
 }
 
-function hasSameType(first: TextBlock, second: TextBlock): boolean {
+function hasSameFont(first: TextBlock, second: TextBlock): boolean {
     return (
         isSameFontSize(getFontSize(first.lines), getFontSize(second.lines)) &&
         first.lines[0].font === second.lines[0].font
@@ -101,7 +96,7 @@ function findFalseHeadings(run: Block[]): Block[] {
     const headings = run.filter(isUntaggedHeading);
     const lists = splitIntoRuns(
         headings,
-        (heading, [first]) => !hasSameType(heading, first) || isNumbered(heading),
+        (heading, [first]) => !hasSameFont(heading, first) || isNumbered(heading),
     ).filter((list) => list.length >= MIN_LIST_LENGTH);
     const isSubordinate = (heading: TextBlock, index: number): boolean => {
         const next = headings[index + 1];

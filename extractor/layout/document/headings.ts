@@ -66,7 +66,9 @@ export function isHeading(block: TextBlock, context: HeadingContext): boolean {
     );
 }
 
-/** Returns whether block, in the body's size and weight, is set apart above prose and has some other sign of a heading. */
+/**
+ * Returns whether block, in the body's size and weight, is set apart above prose and has some other sign of a heading.
+ */
 function isPlainHeading(block: TextBlock, { previous, next, body }: HeadingContext): boolean {
     const fontSize = getFontSize(block.lines);
     const spaceAbove = previous && previous.bottom <= block.top ? block.top - previous.bottom : Infinity;
@@ -128,7 +130,9 @@ function isSpread(line: Line): boolean {
     );
 }
 
-/** Returns whether block is the title after a lone figure label, or the start of a sentence that the next block ends. */
+/**
+ * Returns whether block is the title after a lone figure label, or the start of a sentence that the next block ends.
+ */
 function isPartOfNeighbor(block: TextBlock, { previous, next }: HeadingContext): boolean {
     const { fontSize } = block.lines[0];
     const followsLabel =

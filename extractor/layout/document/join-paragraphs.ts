@@ -45,7 +45,7 @@ export function joinParagraphs(blocks: Block[]): Block[] {
 
 /** Returns whether block is small print or code, which can stand between the two parts of an unfinished sentence. */
 function isAside(block: TextBlock, paragraph: TextBlock): boolean {
-    const isSmaller = getFontSize(block.lines) < getFontSize(paragraph.lines) && !hasSameType(block, paragraph);
+    const isSmaller = getFontSize(block.lines) < getFontSize(paragraph.lines) && !isSameTextStyle(block, paragraph);
     const isCodeListing = isCode(block) && !isCode(paragraph);
     return (
         block.role !== "heading" &&
@@ -68,7 +68,7 @@ function continuesParagraph(block: TextBlock, previous: TextBlock, isInterrupted
     if (!isBodyText || !hasNoLabel || !isDivided) {
         return false;
     }
-    if (block.pageNumber > previous.pageNumber + MAX_PAGE_DISTANCE || !hasSameType(block, previous)) {
+    if (block.pageNumber > previous.pageNumber + MAX_PAGE_DISTANCE || !isSameTextStyle(block, previous)) {
         return false;
     }
     const isFull =
@@ -84,7 +84,7 @@ function continuesParagraph(block: TextBlock, previous: TextBlock, isInterrupted
     return !endsSentence(lastLine.text) || (hasFirstLineIndent(previous) && block.lines.length > 1);
 }
 
-function hasSameType(first: TextBlock, second: TextBlock): boolean {
+function isSameTextStyle(first: TextBlock, second: TextBlock): boolean {
     return isSameFontSize(getFontSize(first.lines), getFontSize(second.lines)) && isCode(first) === isCode(second);
 }
 

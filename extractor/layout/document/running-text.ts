@@ -23,7 +23,9 @@ const PAGE_WINDOW = 4;
 const MAX_OFFSET_DIFFERENCE_EM = 0.6;
 /** Photos of pages are framed differently, so recognized lines may be this share of the page's height apart. */
 const MAX_RECOGNIZED_OFFSET_SHARE = 0.04;
-/** A line repeats when this share of the nearby lines at its position match it; body text matches rarely and by chance. */
+/**
+ * A line repeats when this share of the nearby lines at its position match it; body text matches rarely and by chance.
+ */
 const MIN_REPEAT_SHARE = 0.25;
 /** Larger text is a title, which must repeat on most nearby pages to count as a header. */
 const MAX_FONT_SIZE_RATIO = 1.35;

@@ -25,7 +25,7 @@ interface OpenFragment {
 }
 
 /** A wider gap may separate columns or cells, so it ends a fragment. */
-export const MAX_WORD_GAP_EM = 0.75;
+const MAX_WORD_GAP_EM = 0.75;
 const MIN_WORD_GAP_EM = 0.12;
 /** Justified Chinese and Japanese text has gaps between characters that are not spaces. */
 const MIN_CJK_WORD_GAP_EM = 0.45;
@@ -44,6 +44,11 @@ const NOTE_LABEL = /^(?:\d{1,3}|[*†‡∗])$/;
 
 /** Builds the line that consists of spans, which must not be empty. */
 export function createLine(unorderedSpans: readonly TextSpan[]): Line {
+    if (unorderedSpans.length === 1) {
+        const [span] = unorderedSpans;
+        const { left, top, right, bottom, text, baseline, fontSize, font, sourceIndex } = span;
+        return { left, top, right, bottom, spans: [span], text, baseline, fontSize, font, sourceIndex };
+    }
     const spans = [...unorderedSpans].sort((first, second) => first.left - second.left);
     const fontSize = getDominant(spans, (span) => span.fontSize);
     const mainSpans = spans.filter((span) => span.fontSize === fontSize);
@@ -89,6 +94,9 @@ export function groupIntoLines(fragments: readonly Line[]): Line[] {
 
 /** Splits line at its wide gaps. */
 export function splitAtWideGaps(line: Line): Line[] {
+    if (line.spans.length === 1) {
+        return [line];
+    }
     let right = -Infinity;
     const runs = splitIntoRuns(line.spans, (span, run) => {
         right = Math.max(right, getLast(run).right);

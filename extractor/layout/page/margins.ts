@@ -64,7 +64,9 @@ function findMarginBand(
     return isMargin ? band : [];
 }
 
-/** Returns whether line looks like a header or a footer, and not like a heading or the first or last line of the body. */
+/**
+ * Returns whether line looks like a header or a footer, and not like a heading or the first or last line of the body.
+ */
 function isMarginText(line: Line, bodyFontSize: number, isInOuterMargin: boolean): boolean {
     if (isPageNumber(line.text) && line.fontSize <= bodyFontSize * MAX_PAGE_NUMBER_SIZE_RATIO) {
         return true;

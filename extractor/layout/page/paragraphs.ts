@@ -15,7 +15,9 @@ const MAX_CONTINUED_LINE_PITCH_RATIO = 1.5;
 export const MIN_INDENT_EM = 0.6;
 /** Ragged text can leave this much room beyond the width of the word that did not fit. */
 const RAGGED_EDGE_SLACK_EM = 1.5;
-/** The right edge of a column is measured over this many lines before and after, because text can wrap around a figure. */
+/**
+ * The right edge of a column is measured over this many lines before and after, because text can wrap around a figure.
+ */
 const EDGE_WINDOW_LINE_COUNT = 3;
 const MAX_CENTERING_OFFSET_EM = 0.5;
 const CONJUNCTION_END = /[;,] (?:and|or|und|oder|et|ou|y|o)$/;
@@ -107,7 +109,9 @@ function changesStyle(line: Line, paragraph: Line[], isPreviousShort: boolean, c
     return isPreviousShort || !(isWrappedPhrase || continuesSentence);
 }
 
-/** Small capitals and inline code can set most of a line in another size, so any word in the other line's size counts. */
+/**
+ * Small capitals and inline code can set most of a line in another size, so any word in the other line's size counts.
+ */
 function sharesFontSize(line: Line, previous: Line): boolean {
     const hasWordOfSize = ({ spans }: Line, fontSize: number): boolean =>
         spans.some((span) => span.text.length > 2 && isSameFontSize(span.fontSize, fontSize));
@@ -137,7 +141,10 @@ function changesIndent(line: Line, paragraph: Line[]): boolean {
     return paragraph.length > 1 || (shift > 0 && parseMarker(previous.text) === undefined);
 }
 
-/** Returns whether line starts left of the marker of a list item that hangs or has ended, as the text after a list does. */
+/**
+ * Returns whether line starts left of the marker of a list item that hangs or has ended, as the text after a list
+ * does.
+ */
 function leavesListItem(line: Line, [first, second]: Line[], isPreviousShort: boolean): boolean {
     const indent = line.fontSize * MIN_INDENT_EM;
     const isHanging = second !== undefined && second.left > first.left + indent;

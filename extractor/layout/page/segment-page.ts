@@ -13,7 +13,10 @@ import { splitIntoParagraphs } from "./paragraphs";
 
 const MAX_ROTATED_LINE_GAP_EM = 4;
 
-/** Splits the spans of page into tables and paragraph-level blocks in reading order, with its header first and its footer last. */
+/**
+ * Splits the spans of page into tables and paragraph-level blocks in reading order, with its header first and its
+ * footer last.
+ */
 export function segmentPage(page: LayoutPage, bodyFontSize: number, hasMargins = true): Block[] {
     const { pageNumber } = page;
     const rulings = mergeRulings(page.rulings.filter((ruling) => !isPageEdge(ruling, page)));

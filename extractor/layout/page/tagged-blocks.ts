@@ -10,7 +10,9 @@ import { insertByPosition, segmentPage } from "./segment-page";
 /** A tree that holds less of the page's text is not trusted. */
 const MIN_TAGGED_TEXT_SHARE = 0.7;
 
-/** Returns the blocks of page as its structure tree gives them, or undefined if the tree is missing or says too little. */
+/**
+ * Returns the blocks of page as its structure tree gives them, or undefined if the tree is missing or says too little.
+ */
 export function readTaggedBlocks(page: LayoutPage, bodyFontSize: number): Block[] | undefined {
     // Some producers tag every line or every page as a paragraph, which says less than the geometry.
     if (page.taggedElements.every((element) => element.kind === "paragraph" || element.kind === "group")) {
@@ -78,7 +80,10 @@ function buildElementLines(spans: TextSpan[]): Line[] {
     return columns.flatMap(groupIntoLines);
 }
 
-/** The tree does not give columns: wrapped lines show their column's right edge, and a single line gets that of the page. */
+/**
+ * The tree does not give columns: wrapped lines show their column's right edge, and a single line gets that of the
+ * page.
+ */
 function getColumn(lines: Line[], textBounds: Box): Box {
     return lines.length > 1 ? { ...textBounds, right: getBounds(lines.slice(-2)).right } : textBounds;
 }

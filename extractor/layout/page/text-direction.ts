@@ -6,7 +6,9 @@ import { hasRightToLeftCharacter } from "../text/scripts";
 const LETTER = /\p{L}/u;
 const LETTER_OR_DIGIT = /[\p{L}\d]/u;
 
-/** Mirrors a right-to-left page, so that later stages only handle left-to-right geometry, and marks each span's flow. */
+/**
+ * Mirrors a right-to-left page, so that later stages only handle left-to-right geometry, and marks each span's flow.
+ */
 export function normalizeDirection(page: LayoutPage): LayoutPage {
     if (!page.spans.some((span) => hasRightToLeftCharacter(span.text))) {
         return page;

@@ -40,7 +40,10 @@ function readWords(line: RecognizedLine, scale: number): Word[] {
         }));
 }
 
-/** Returns the clockwise angle of the lines if they run down or up the image, as vertical text or a sideways photo does. */
+/**
+ * Returns the clockwise angle of the lines if they run down or up the image, as vertical text or a sideways photo
+ * does.
+ */
 function findQuarterTurn(lines: Word[][]): number {
     const longLines = lines.filter((words) => countCharacters(words) >= MIN_MEASURED_TEXT_LENGTH);
     if (getShare(longLines.map(getBounds), (bounds) => getHeight(bounds) > getWidth(bounds)) <= 0.5) {

@@ -1,6 +1,6 @@
 import { getFontSize } from "../blocks";
 import { countMatches, getLast } from "../collections";
-import { type Box, getBounds, getCenterX } from "../geometry";
+import { type Box, getBounds, getCenterX, getOverlapX, isAlignedX } from "../geometry";
 import type { Line } from "../page/lines";
 import { findInterval } from "./table-cells";
 
@@ -17,7 +17,10 @@ interface Gap {
     depth: number;
 }
 
-/** Returns the x coordinates of the column edges, outer ones included, that the white space between the fragments of rows forms. */
+/**
+ * Returns the x coordinates of the column edges, outer ones included, that the white space between the fragments of
+ * rows forms.
+ */
 export function findColumnEdges(rows: readonly Line[][]): number[] {
     const fragments = rows.flat();
     const bounds = getBounds(fragments);
@@ -78,24 +81,18 @@ export function measureColumns(rows: readonly Line[][], edges: readonly number[]
 
 /** Returns the first of the columns that a fragment of a header row is centered over. */
 export function findHeaderColumnIndex(fragment: Line, row: Line[], edges: readonly number[], columns: Box[]): number {
-    const tolerance = fragment.fontSize * MAX_CENTERING_ERROR_EM;
     const ownIndex = findColumnIndex(edges, fragment);
-    const isCenteredFrom = (first: Box, firstIndex: number): boolean =>
-        columns
-            .slice(firstIndex + 1)
-            .some(
-                (last) =>
-                    Math.abs((first.left + last.right) / 2 - getCenterX(fragment)) <= tolerance &&
-                    row.every((other) => other === fragment || other.right <= first.left || other.left >= last.right),
-            );
-    const ownColumn = columns[ownIndex];
-    const fitsOwnColumn =
-        ownColumn === undefined ||
-        Math.abs(ownColumn.left - fragment.left) <= tolerance ||
-        Math.abs(ownColumn.right - fragment.right) <= tolerance ||
-        Math.abs(getCenterX(ownColumn) - getCenterX(fragment)) <= tolerance;
-    const firstIndexes = fitsOwnColumn
-        ? []
-        : columns.slice(0, ownIndex + 1).flatMap((column, index) => (isCenteredFrom(column, index) ? [index] : []));
-    return firstIndexes.at(-1) ?? ownIndex;
+    const tolerance = fragment.fontSize * MAX_CENTERING_ERROR_EM;
+    if (columns.length === 0 || isAlignedX(fragment, columns[ownIndex], tolerance)) {
+        return ownIndex;
+    }
+    const isCenteredOver = (range: Box): boolean =>
+        Math.abs(getCenterX(range) - getCenterX(fragment)) <= tolerance &&
+        row.every((other) => other === fragment || getOverlapX(other, range) <= 0);
+    for (let index = ownIndex; index >= 0; index--) {
+        if (columns.slice(index + 1).some((last) => isCenteredOver(getBounds([columns[index], last])))) {
+            return index;
+        }
+    }
+    return ownIndex;
 }

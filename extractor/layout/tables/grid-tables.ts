@@ -55,7 +55,9 @@ export function buildGridTable(rulings: RulingSet, spans: TextSpan[]): Table | u
     return isTable ? table : undefined;
 }
 
-/** Returns whether a box with dividers holds short entries, and not the paragraphs of a sidebar or the lines of a form. */
+/**
+ * Returns whether a box with dividers holds short entries, and not the paragraphs of a sidebar or the lines of a form.
+ */
 function isSingleColumnTable({ rows }: Table): boolean {
     return (
         rows.length >= MIN_SINGLE_COLUMN_ROW_COUNT &&
@@ -118,7 +120,10 @@ function splitBandIntoCells(lines: Line[], grid: Grid): TableLine[] {
     });
 }
 
-/** Returns whether a column edge without a ruling still divides a band: its column holds text of its own beside other text. */
+/**
+ * Returns whether a column edge without a ruling still divides a band: its column holds text of its own beside other
+ * text.
+ */
 function separatesFragments(
     edgeIndex: number,
     fragments: Line[],

@@ -121,7 +121,10 @@ function isWithin(line: Line, bounds: Box): boolean {
     return getOverlapX(line, bounds) >= getWidth(line) - line.fontSize;
 }
 
-/** Returns the first of outerLines, ordered away from bounds, that are rows like innerLines but have no rule beyond them. */
+/**
+ * Returns the first of outerLines, ordered away from bounds, that are rows like innerLines but have no rule beyond
+ * them.
+ */
 function takeOuterRows(outerLines: Line[], bounds: Box, innerLines: Line[]): Line[] {
     const columnCount = Math.max(...innerLines.map((line) => splitIntoCellFragments(line).length));
     const count = outerLines.findIndex((line, index) => {
@@ -136,7 +139,10 @@ function takeOuterRows(outerLines: Line[], bounds: Box, innerLines: Line[]): Lin
     return count < 0 ? outerLines : outerLines.slice(0, count);
 }
 
-/** Returns whether lines continue rows that start left of the rules, as in a statement that only underlines its figures. */
+/**
+ * Returns whether lines continue rows that start left of the rules, as in a statement that only underlines its
+ * figures.
+ */
 function hasLabelsOutside(lines: Line[], fragments: Line[]): boolean {
     const fragmentsByNextIndex = new Map(
         fragments.map((fragment) => [getLast(fragment.spans).sourceIndex + 1, fragment]),

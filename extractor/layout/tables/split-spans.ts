@@ -11,7 +11,9 @@ const MAX_ALIGNMENT_ERROR_EM = 0.9;
 /** Two words can align with two columns by chance, so they only count as cells when both are numbers. */
 const MIN_WORD_CELL_COUNT = 3;
 
-/** Splits each span that a vertical ruling crosses into words, because pdf.js merges text across narrow cell borders. */
+/**
+ * Splits each span that a vertical ruling crosses into words, because pdf.js merges text across narrow cell borders.
+ */
 export function splitSpansAtRulings(spans: TextSpan[], verticals: readonly Ruling[]): TextSpan[] {
     const isCrossed = (span: TextSpan): boolean =>
         hasRulingAt(verticals, getCenterX(span), getCenterY(span), getWidth(span) / 2 - span.fontSize / 2);

@@ -20,6 +20,7 @@ const MAX_CONTENTS_COLUMN_COUNT = 3;
 /** A larger number is more likely a year. */
 const MAX_PAGE_NUMBER = 1500;
 const MAX_JUSTIFIED_ROW_COUNT = 4;
+const MAX_JUSTIFIED_PIECE_WORD_COUNT = 4;
 
 /** Returns whether aligned text is a table, and not a list, a table of contents, formulas or the labels of a chart. */
 export function isPlausibleTable(table: Table, isRuled: boolean): boolean {
@@ -107,6 +108,7 @@ function isJustifiedText(rows: string[][]): boolean {
     const texts = rows.flat().filter((text) => text !== "");
     return (
         rows.length <= MAX_JUSTIFIED_ROW_COUNT &&
+        texts.every((text) => text.split(" ").length <= MAX_JUSTIFIED_PIECE_WORD_COUNT) &&
         rows[0].some(startsLowercase) &&
         getShare(texts, startsLowercase) >= MIN_WORD_SHARE
     );

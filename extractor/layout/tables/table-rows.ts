@@ -99,7 +99,10 @@ function getPitchEm(upper: TableLine, lower: TableLine): number {
     return (lower.line.baseline - upper.line.baseline) / lower.line.fontSize;
 }
 
-/** Returns for each line whether the source finishes all lines above it first, as it does between rows written cell by cell. */
+/**
+ * Returns for each line whether the source finishes all lines above it first, as it does between rows written cell by
+ * cell.
+ */
 function findSourceBreaks(tableLines: readonly TableLine[]): boolean[] {
     // Note references are often added after all other text.
     const isPlacedInOrder = (span: TextSpan): boolean => span.text.length > 1;
@@ -116,7 +119,10 @@ function findSourceBreaks(tableLines: readonly TableLine[]): boolean[] {
     });
 }
 
-/** Returns whether tableLine only has text below the last cell of row, which the source order cannot tell from a new row. */
+/**
+ * Returns whether tableLine only has text below the last cell of row, which the source order cannot tell from a new
+ * row.
+ */
 function wrapsLastCell(tableLine: TableLine, row: TableLine[]): boolean {
     const columnIndex = tableLine.cells.findIndex(hasText);
     return columnIndex > 0 && [...row, tableLine].every(({ cells }) => !cells.slice(columnIndex + 1).some(hasText));
