@@ -36,6 +36,7 @@ const config: ExpoConfig = {
     orientation: "portrait",
     userInterfaceStyle: "automatic",
     icon: "./assets/icon.png",
+    locales: Object.fromEntries(["es", "de", "fr", "zh-Hans"].map((tag) => [tag, `./assets/locales/${tag}.json`])),
     ios: {
         bundleIdentifier: variant.id,
         config: { usesNonExemptEncryption: false },
@@ -96,6 +97,7 @@ const config: ExpoConfig = {
         ],
         "./plugins/with-async-storage-size.js",
         "./plugins/with-backup-exclusion.js",
+        "./plugins/with-single-use-launch-intent.js",
     ],
     experiments: { typedRoutes: true, reactCompiler: true },
 };

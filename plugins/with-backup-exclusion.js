@@ -1,6 +1,14 @@
-const { withAppDelegate } = require("expo/config-plugins");
+const { mkdir, writeFile } = require("node:fs/promises");
+const path = require("node:path");
+const {
+    AndroidConfig,
+    withAndroidManifest,
+    withAppDelegate,
+    withDangerousMod,
+    withPlugins,
+} = require("expo/config-plugins");
 
-const ANCHOR = "    let delegate = ReactNativeDelegate()";
+const { insertBefore } = require("./insert-before");
 
 // The directory is ROOT_DIRECTORY of src/services/file-store.ts. AsyncStorage excludes its own files.
 const SWIFT_SOURCE = `    var storeURL = URL.documentsDirectory.appending(path: "clearleaf", directoryHint: .isDirectory)
@@ -11,16 +19,49 @@ const SWIFT_SOURCE = `    var storeURL = URL.documentsDirectory.appending(path: 
 
 `;
 
-/** Keeps the app's files out of iCloud backups, for which expo-file-system has no call. */
-module.exports = function withBackupExclusion(config) {
+const EXCLUSIONS = ["root", "file", "database", "sharedpref"]
+    .map((domain) => `<exclude domain="${domain}" path="."/>`)
+    .join("");
+const EXTRACTION_RULES = `<?xml version="1.0" encoding="utf-8"?>
+<data-extraction-rules>
+  <cloud-backup>${EXCLUSIONS}</cloud-backup>
+  <device-transfer>${EXCLUSIONS}</device-transfer>
+</data-extraction-rules>
+`;
+
+// expo-file-system has no call that excludes a directory from iCloud backups.
+function withIcloudExclusion(config) {
     return withAppDelegate(config, (iosConfig) => {
-        const { contents } = iosConfig.modResults;
-        if (!contents.includes(ANCHOR)) {
-            throw new Error(`AppDelegate.swift does not contain the anchor line: ${ANCHOR.trim()}`);
-        }
-        if (!contents.includes(SWIFT_SOURCE)) {
-            iosConfig.modResults.contents = contents.replace(ANCHOR, SWIFT_SOURCE + ANCHOR);
-        }
+        const { modResults } = iosConfig;
+        modResults.contents = insertBefore(
+            modResults.contents,
+            "    let delegate = ReactNativeDelegate()",
+            SWIFT_SOURCE,
+        );
         return iosConfig;
     });
+}
+
+// From Android 12, `allowBackup: false` does not stop a transfer to a new phone.
+function withExtractionRulesFile(config) {
+    async function writeRules(androidConfig) {
+        const directory = path.join(androidConfig.modRequest.platformProjectRoot, "app/src/main/res/xml");
+        await mkdir(directory, { recursive: true });
+        await writeFile(path.join(directory, "data_extraction_rules.xml"), EXTRACTION_RULES);
+        return androidConfig;
+    }
+    return withDangerousMod(config, ["android", writeRules]);
+}
+
+function withExtractionRulesAttribute(config) {
+    return withAndroidManifest(config, (androidConfig) => {
+        const application = AndroidConfig.Manifest.getMainApplicationOrThrow(androidConfig.modResults);
+        application.$["android:dataExtractionRules"] = "@xml/data_extraction_rules";
+        return androidConfig;
+    });
+}
+
+/** Keeps the phone's store out of system backups. */
+module.exports = function withBackupExclusion(config) {
+    return withPlugins(config, [withIcloudExclusion, withExtractionRulesFile, withExtractionRulesAttribute]);
 };
