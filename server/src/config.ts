@@ -10,9 +10,14 @@ const addressRangeSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
 const databaseSchema = z
     .object({
         DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
-        DATABASE_POOL_SIZE: countSchema.default(10),
+        DATABASE_POOL_SIZE: countSchema.default(15),
+        TRANSACTION_CONCURRENCY: countSchema.default(2),
     })
-    .transform((env) => ({ url: env.DATABASE_URL, poolSize: env.DATABASE_POOL_SIZE }));
+    .transform((env) => ({
+        url: env.DATABASE_URL,
+        poolSize: env.DATABASE_POOL_SIZE,
+        transactionConcurrency: env.TRANSACTION_CONCURRENCY,
+    }));
 
 const geminiSchema = z
     .object({

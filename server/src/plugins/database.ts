@@ -1,4 +1,5 @@
-import { Sequelize } from "sequelize";
+import pLimit, { type LimitFunction } from "p-limit";
+import { Sequelize, type Options } from "sequelize";
 import type { DatabaseConfig } from "../config.js";
 import { ConfigurationError } from "../errors.js";
 import { modules } from "../modules/index.js";
@@ -8,15 +9,29 @@ const POOL_ACQUIRE_TIMEOUT_MS = 20_000;
 /** Releases the row locks of a process that lost its network connection inside a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
+/**
+ * Queues transactions beyond a limit. A burst of writes would otherwise take every connection and most of the event
+ * loop, and each poll would wait behind it.
+ */
+class TransactionLimitedSequelize extends Sequelize {
+    private readonly limit: LimitFunction;
+
+    constructor(config: DatabaseConfig, options: Options) {
+        super(config.url, options);
+        this.limit = pLimit(config.transactionConcurrency);
+    }
+
+    // The assertion restores the overloads, of which Parameters<> sees only the last.
+    override transaction = ((...parameters: Parameters<Sequelize["transaction"]>) =>
+        this.limit(() => super.transaction(...parameters))) as Sequelize["transaction"];
+}
+
 /** Creates the connection pool and binds every model to it. */
 export function createDatabase(config: DatabaseConfig): Sequelize {
-    const database = new Sequelize(config.url, {
+    const database = new TransactionLimitedSequelize(config, {
         logging: false,
         define: { underscored: true, timestamps: false },
-        // Reads outside a transaction get half of the connections, to the same server, so that no poll waits for a
-        // connection behind a burst of uploads.
-        replication: { read: [{}], write: {} },
-        pool: { max: Math.ceil(config.poolSize / 2), acquire: POOL_ACQUIRE_TIMEOUT_MS },
+        pool: { max: config.poolSize, acquire: POOL_ACQUIRE_TIMEOUT_MS },
         dialectOptions: {
             keepAlive: true,
             connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,

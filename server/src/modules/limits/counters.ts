@@ -29,7 +29,6 @@ export async function incrementCounter(
         {
             type: QueryTypes.SELECT,
             plain: true,
-            useMaster: true,
             bind: { key, userId: userId ?? null, amount, expiresAt, now: new Date() },
         },
     );
