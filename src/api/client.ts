@@ -7,7 +7,8 @@ export type ApiClient = Client<paths>;
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const TRANSFER_TIMEOUT_MS = 180_000;
-const TRANSFER_PATH_PATTERN = /\/(sections|file|export)$|afterRevision=0$/;
+// On a phone `fetch` resolves after the last byte, and a poll after a long absence carries most of a translation.
+const TRANSFER_PATH_PATTERN = /\/(sections|file|export)$|afterRevision=/;
 
 async function fetchWithTimeout(request: Request): Promise<Response> {
     const controller = new AbortController();
@@ -22,7 +23,7 @@ async function fetchWithTimeout(request: Request): Promise<Response> {
     }
 }
 
-/** Converts an error response to an `ApiError`; a body that is not the API's, such as a proxy's, is an outage. */
+/** Converts an error response to an `ApiError`; a proxy's own error page is an outage, unless it is a 413. */
 export function parseApiError(status: number, body: string): ApiError {
     try {
         const { code, message } = JSON.parse(body) as components["schemas"]["ApiError"];
@@ -31,11 +32,10 @@ export function parseApiError(status: number, body: string): ApiError {
         }
         return new ApiError(status, code, message);
     } catch (error) {
-        return new ApiError(
-            503,
-            "service_unavailable",
-            `Response with status=${status} is not an API error: ${String(error)}`,
-        );
+        const message = `Response with status=${status} is not an API error: ${String(error)}`;
+        return status === 413
+            ? new ApiError(413, "file_too_large", message)
+            : new ApiError(503, "service_unavailable", message);
     }
 }
 

@@ -7,7 +7,9 @@ import {
     type UseMutationResult,
     type UseQueryResult,
 } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
 import { router } from "expo-router";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { withId } from "@/api/client";
@@ -61,8 +63,16 @@ export function useResultContent(result: ResultRecord | undefined): UseQueryResu
 /** Starts a translation or a summary, and replaces the current screen with its Result. */
 export function useStartResult(documentId: string): { start(request: ResultRequest): void; isStarting: boolean } {
     const session = useSession();
+    // Pressing Start again after a lost response must name the same Result.
+    const [idsByRequest] = useState(() => new Map<string, string>());
     const { mutate, isPending } = useMutation({
-        mutationFn: (request: ResultRequest) => startResult(session, documentId, request),
+        async mutationFn(request: ResultRequest) {
+            const requestKey = JSON.stringify(request);
+            const id = idsByRequest.get(requestKey) ?? randomUUID();
+            idsByRequest.set(requestKey, id);
+            await startResult(session, documentId, id, request);
+            return id;
+        },
     });
     return {
         // Given to `mutate`, the callback does not run if the user has left the screen.

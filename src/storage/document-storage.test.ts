@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { StorageError } from "@/models/errors";
 import { deleteDocument, readSections } from "@/storage/document-storage";
+import { closeStore } from "@/storage/store";
 
 import { addTestDocument, addTestResult, createTestConnection } from "../../test/factories";
 
@@ -30,6 +31,13 @@ it("leaves only the picked file when the record cannot be saved", async () => {
     await expect(addTestDocument(store)).rejects.toThrow(StorageError);
 
     expect(store.files.listPaths()).toEqual(["picked-file"]);
+});
+
+it("does not report a Document as saved after the session has ended", async () => {
+    const { store } = await createTestConnection();
+    await closeStore(store);
+
+    await expect(addTestDocument(store)).rejects.toThrow("Store was closed");
 });
 
 it("deletes a Document's files and Results with it", async () => {

@@ -55,6 +55,9 @@ export async function addDocument(
         await store.files.writeText(getSectionsPath(store, document.id), JSON.stringify(identifiedSections));
         await store.files.move(originalPath, storedOriginalPath);
         await store.documents.put(document);
+        if (!store.documents.get(document.id)) {
+            throw new Error(`Store was closed while saving: documentId=${document.id}`);
+        }
     } catch (error) {
         if (await store.files.exists(storedOriginalPath)) {
             await store.files.move(storedOriginalPath, originalPath);
@@ -99,11 +102,12 @@ export async function deleteDocument(store: Store, documentId: string): Promise<
 /** Moves the Documents of `guestStore` into `store`. Repeating it completes an interrupted move. */
 export async function adoptDocuments(store: Store, guestStore: Store): Promise<void> {
     for (const document of guestStore.documents.getAll()) {
+        // The record goes first: writing it can fail on a full disk, and moving a directory cannot.
+        await store.documents.put(document);
         const guestDirectory = getDocumentDirectory(guestStore, document.id);
         if (await store.files.exists(guestDirectory)) {
             await store.files.move(guestDirectory, getDocumentDirectory(store, document.id));
         }
-        await store.documents.put(document);
         await guestStore.documents.remove([document.id]);
     }
 }

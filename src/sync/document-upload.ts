@@ -2,6 +2,7 @@ import { withId } from "@/api/client";
 import { needsUpload, type DocumentRecord } from "@/models/document";
 import { ApiError, isPermanentRefusal } from "@/models/errors";
 import { getOriginalPath, getSectionsPath, readSections, removeDocuments } from "@/storage/document-storage";
+import { attemptEach } from "@/sync/attempt-each";
 import type { Connection } from "@/sync/connection";
 
 async function createOnServer({ api, store }: Connection, document: DocumentRecord): Promise<void> {
@@ -65,7 +66,7 @@ async function pushDocument(connection: Connection, document: DocumentRecord): P
 /** Uploads whatever the server lacks. A permanent refusal is recorded on its Document and does not stop the rest. */
 export async function pushDocuments(connection: Connection): Promise<void> {
     const { store } = connection;
-    for (const document of store.documents.getAll().filter(needsUpload)) {
+    await attemptEach(store.documents.getAll().filter(needsUpload), async (document) => {
         try {
             await pushDocument(connection, document);
         } catch (error) {
@@ -77,5 +78,5 @@ export async function pushDocuments(connection: Connection): Promise<void> {
                 throw error;
             }
         }
-    }
+    });
 }

@@ -1,11 +1,10 @@
-import { randomUUID } from "expo-crypto";
-
 import { getData, withId } from "@/api/client";
 import type { paths } from "@/api/schema";
 import { isMissingResource } from "@/models/errors";
 import { isResultActive } from "@/models/result";
 import { removeResults, saveResultChanges } from "@/storage/result-storage";
 import { recordQuotaCharge } from "@/sync/account-sync";
+import { attemptEach } from "@/sync/attempt-each";
 import type { Connection } from "@/sync/connection";
 import { uploadDocumentText } from "@/sync/document-upload";
 
@@ -19,10 +18,14 @@ export type ResultRequest =
     | { kind: "translation"; options: StartOptions<"/documents/{id}/translate"> }
     | { kind: "summary"; options: StartOptions<"/documents/{id}/summarize"> };
 
-/** Uploads the Document if the server lacks it, starts the requested Result and returns its ID. */
-export async function startResult(connection: Connection, documentId: string, request: ResultRequest): Promise<string> {
+/** Uploads the Document if the server lacks it, and starts the Result `id`. Repeating it starts nothing new. */
+export async function startResult(
+    connection: Connection,
+    documentId: string,
+    id: string,
+    request: ResultRequest,
+): Promise<void> {
     const { api, store } = connection;
-    const id = randomUUID();
     await uploadDocumentText(connection, documentId);
     const result = await getData(
         request.kind === "translation"
@@ -35,7 +38,6 @@ export async function startResult(connection: Connection, documentId: string, re
         saveResultChanges(store, { result: emptyResult, sections: [], glossary: null }),
     );
     await recordQuotaCharge(connection, [documentId]);
-    return id;
 }
 
 /** Fetches what has changed in a Result since the phone's revision, and drops it if the server has deleted it. */
@@ -66,10 +68,9 @@ export async function pullResults(connection: Connection): Promise<void> {
         store,
         knownResults.filter((result) => !remoteIds.has(result.id)),
     );
-    for (const remote of results) {
-        const local = store.results.get(remote.id);
-        if (!local || (!isResultActive(local) && remote.revision > local.revision)) {
-            await pullResult(connection, remote.id);
-        }
-    }
+    const outdatedResults = results.filter(({ id, revision }) => {
+        const local = store.results.get(id);
+        return !local || (!isResultActive(local) && revision > local.revision);
+    });
+    await attemptEach(outdatedResults, ({ id }) => pullResult(connection, id));
 }

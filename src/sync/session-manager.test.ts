@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import { StorageError } from "@/models/errors";
 import { readSections } from "@/storage/document-storage";
 import { SessionManager } from "@/sync/session-manager";
 
@@ -48,6 +49,18 @@ it("moves the guest's Documents into the account at sign-in", async () => {
     await manager.signIn("token", createAccount());
 
     expect(await readSections(manager.getSession().store, id)).toHaveLength(1);
+});
+
+it("completes at the next launch an adoption that a full disk interrupted", async () => {
+    const services = createTestServices();
+    const manager = await SessionManager.restore(services);
+    const { id } = await addTestDocument(manager.getSession().store);
+    jest.spyOn(services.files, "move").mockRejectedValueOnce(new StorageError("No space left"));
+    await manager.signIn("token", createAccount());
+
+    const { store } = (await SessionManager.restore(services)).getSession();
+
+    expect(await readSections(store, id)).toHaveLength(1);
 });
 
 it("keeps the store for the next sign-in after a 401", async () => {

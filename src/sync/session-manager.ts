@@ -1,12 +1,12 @@
 import { Mutex } from "async-mutex";
 
 import type { Account } from "@/models/api";
-import type { ApiError } from "@/models/errors";
+import { StorageError, type ApiError } from "@/models/errors";
 import type { Services } from "@/services/services";
 import { readActiveOwnerId, writeActiveOwnerId } from "@/storage/active-owner-storage";
 import { adoptDocuments } from "@/storage/document-storage";
 import { adoptScanDraft } from "@/storage/scan-draft-storage";
-import { closeStore, eraseStore, GUEST_OWNER_ID, openStore } from "@/storage/store";
+import { closeStore, eraseStore, GUEST_OWNER_ID, openStore, type Store } from "@/storage/store";
 import { createConnection, type Connection } from "@/sync/connection";
 
 export type SessionEndReason = "expired" | "deleted" | "signedOut";
@@ -18,6 +18,20 @@ export interface Session extends Connection {
 }
 
 type SessionServices = Pick<Services, "apiUrl" | "files" | "sharing" | "tokenStore">;
+
+/** Moves the guest's data into `store`. On a full disk the rest stays where it is until the next launch. */
+async function adoptGuestData(store: Store): Promise<void> {
+    try {
+        const guestStore = await openStore(GUEST_OWNER_ID, store.files);
+        await adoptDocuments(store, guestStore);
+        await adoptScanDraft(store, guestStore);
+    } catch (error) {
+        if (!(error instanceof StorageError)) {
+            throw error;
+        }
+        console.warn("Adoption of the guest's data is postponed", error);
+    }
+}
 
 /** Owns the current session: which store is open, and which token reaches the server. */
 export class SessionManager {
@@ -100,9 +114,7 @@ export class SessionManager {
     private async openUserSession(userId: string, token: string): Promise<Session> {
         const { apiUrl, files } = this.services;
         const store = await openStore(userId, files);
-        const guestStore = await openStore(GUEST_OWNER_ID, files);
-        await adoptDocuments(store, guestStore);
-        await adoptScanDraft(store, guestStore);
+        await adoptGuestData(store);
         const onUnauthorized = (error: ApiError): void => {
             if (this.session.store === store) {
                 void this.endSession(error.code === "account_deleted" ? "deleted" : "expired");

@@ -66,6 +66,18 @@ describe("uploads", () => {
         expect(server.getRequests("POST /documents")).toHaveLength(1);
     });
 
+    it("uploads later Documents although an earlier one keeps failing", async () => {
+        const { connection, store, server } = await connect();
+        const failingDocument = await addTestDocument(store);
+        const { id } = await addTestDocument(store);
+        server.handlers["PUT /documents/:id/sections"] = (request) =>
+            request.id === failingDocument.id ? createErrorResponse(503, "service_unavailable") : undefined;
+
+        await expect(synchronize(connection)).rejects.toMatchObject({ status: 503 });
+
+        expect(store.documents.get(id).hasFile).toBe(true);
+    });
+
     it("does not upload a Document without text", async () => {
         const { connection, store, server } = await connect();
         await addTestDocument(store, { sections: [] });

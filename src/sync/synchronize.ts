@@ -1,5 +1,5 @@
-import { isMissingResource } from "@/models/errors";
 import { pullAccount } from "@/sync/account-sync";
+import { attemptEach } from "@/sync/attempt-each";
 import { pullChannels, pushChannels } from "@/sync/channel-sync";
 import type { Connection } from "@/sync/connection";
 import { pushDeletions } from "@/sync/deletion-sync";
@@ -19,35 +19,22 @@ const STEPS = [
     pullThreads,
 ];
 
-/**
- * Sends the phone's changes, then fetches the server's.
- * A step that fails does not hold up the later ones; the first error is thrown at the end.
- */
+/** Sends the phone's changes, then fetches the server's. */
 export function synchronize(connection: Connection): Promise<void> {
-    return connection.runExclusive("synchronize", async () => {
-        const errors: unknown[] = [];
-        for (const runStep of STEPS) {
-            if (connection.store.isClosed) {
-                return;
+    return connection.runExclusive("synchronize", () =>
+        attemptEach(STEPS, async (runStep) => {
+            if (!connection.store.isClosed) {
+                await runStep(connection);
             }
-            await runStep(connection).catch((error: unknown) => errors.push(error));
-        }
-        if (errors.length > 0) {
-            throw errors[0];
-        }
-    });
+        }),
+    );
 }
 
 /** Downloads the Sections of Documents that were added on another phone, so that they open offline. */
-export async function downloadLibrary(connection: Connection, documentIds: string[]): Promise<void> {
-    for (const id of documentIds) {
-        if (connection.store.isClosed) {
-            return;
+export function downloadLibrary(connection: Connection, documentIds: string[]): Promise<void> {
+    return attemptEach(documentIds, async (id) => {
+        if (!connection.store.isClosed) {
+            await downloadSections(connection, id);
         }
-        await downloadSections(connection, id).catch((error: unknown) => {
-            if (!isMissingResource(error)) {
-                throw error;
-            }
-        });
-    }
+    });
 }

@@ -1,9 +1,10 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { getSectionsPath } from "@/storage/document-storage";
 
-import { addTestResult, addTestDocument, createResult, createServerDocument } from "../factories";
+import { addTestResult, addTestDocument, addUploadedDocument, createResult, createServerDocument } from "../factories";
 import { createPhone, renderApp } from "../render-app";
+import { createErrorResponse } from "../stub-server";
 import { createTestNetwork } from "../test-services";
 
 async function renderDocument({ phoneOptions = {}, documentOptions = {}, path = "" } = {}) {
@@ -102,6 +103,20 @@ it("uploads the Document before it starts a translation", async () => {
         "PUT /documents/:id/sections",
         "POST /documents/:id/translate",
     ]);
+});
+
+it("names the same Result when Start is pressed again after a failure", async () => {
+    const phone = await createPhone();
+    const { id } = await addUploadedDocument(phone.store, { detectedLanguage: "de" });
+    phone.server.handlers["POST /documents/:id/translate"] = () => createErrorResponse(503, "service_unavailable");
+    renderApp(phone, `/documents/${id}/translate`);
+    await pressButton("Start");
+    await screen.findByText(/server is busy/);
+
+    await pressButton("Start");
+
+    await waitFor(() => expect(phone.server.requests).toHaveLength(2));
+    expect(phone.server.requests[1].body.id).toBe(phone.server.requests[0].body.id);
 });
 
 it("finds a target language by its native name", async () => {
