@@ -17,6 +17,7 @@ export interface OpenSheet {
 interface Overlays {
     /** Shows a bottom sheet in place of any open one. Resolves to the value given to `close`, or null if dismissed. */
     openSheet<Value = never>(render: (close: (value: Value | null) => void) => ReactNode): Promise<Value | null>;
+    dismissSheet(): void;
     showToast(message: string, tone?: ToastContent["tone"]): void;
     hideToast(): void;
 }
@@ -52,6 +53,7 @@ function createOverlays(
                 currentSheet = sheet;
                 setSheet(sheet);
             }),
+        dismissSheet: () => currentSheet?.dismiss(),
         showToast: (message, tone = "success") => setToast({ message, tone }),
         hideToast: () => setToast(null),
     };

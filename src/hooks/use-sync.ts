@@ -58,8 +58,12 @@ export function useRefresh(): { refreshing: boolean; onRefresh?: () => void } {
     return { refreshing: isPending, onRefresh: session.status === "signedIn" ? () => mutate() : undefined };
 }
 
-/** Tells whether the first synchronization since launch or sign-in is under way and has not failed yet. */
-export function useIsFirstSyncRunning(): boolean {
-    const { isLoading, failureCount } = useQuery(getSyncOptions(useSession()));
-    return isLoading && failureCount === 0;
+/** Returns how the first synchronization since launch or sign-in stands; a guest has none and counts as `done`. */
+export function useFirstSyncState(): "running" | "failed" | "done" {
+    const session = useSession();
+    const { data, isFetching, failureCount } = useQuery(getSyncOptions(session));
+    if (data !== undefined || session.status !== "signedIn") {
+        return "done";
+    }
+    return isFetching && failureCount === 0 ? "running" : "failed";
 }

@@ -8,6 +8,7 @@ import { useDialogs } from "@/hooks/use-dialogs";
 import { useDocument } from "@/hooks/use-documents";
 import { useRecords } from "@/hooks/use-records";
 import { useRequestSync } from "@/hooks/use-sync";
+import { useThrottledWrite } from "@/hooks/use-throttled-write";
 import { ApiError } from "@/models/errors";
 import { groupIntoTurns, type ChatScope, type Turn } from "@/models/message";
 import { updateThread } from "@/storage/message-storage";
@@ -68,12 +69,15 @@ export function useThreadPolling(scope: ChatScope, hasPendingAnswer: boolean): {
 export function useDraft(threadId: string): [string, (draft: string) => void] {
     const { store } = useSession();
     const [draft, setDraft] = useState(() => store.threads.get(threadId)?.draft ?? "");
+    const writeDraft = useThrottledWrite((text: string) => updateThread(store, threadId, { draft: text }));
 
     function saveDraft(text: string): void {
         setDraft(text);
-        updateThread(store, threadId, { draft: text }).catch((error: unknown) =>
-            console.warn(`Draft write failed: threadId=${threadId}`, error),
-        );
+        writeDraft(text);
+        // A question that was sent must not come back as a draft after a crash.
+        if (text === "") {
+            writeDraft.flush();
+        }
     }
 
     return [draft, saveDraft];

@@ -14,7 +14,7 @@ function formatDate(date: Date, options: Intl.DateTimeFormatOptions): string {
 }
 
 /** Formats a past time as "Today", "Yesterday" or a short date, with the year only if it is not the current one. */
-export function formatRecentDate(isoTime: string, now: Date = new Date()): string {
+export function formatRecentDate(isoTime: string, now: Date): string {
     const date = new Date(isoTime);
     const yesterday = new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1);
     if (date.toDateString() === now.toDateString()) {

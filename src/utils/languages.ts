@@ -1,6 +1,6 @@
 import { getLocales } from "expo-localization";
 
-import { getInterfaceLanguage, type InterfaceLanguage } from "@/locales/i18n";
+import { getInterfaceLanguage, isTraditionalChinese, type InterfaceLanguage } from "@/locales/i18n";
 import languageNames from "@/locales/language-names.json";
 import type { LanguageCode } from "@/models/api";
 
@@ -15,7 +15,6 @@ export interface Language {
 // Hermes has no Intl.DisplayNames; `npm run generate:languages` writes this table.
 const NAMES: Record<LanguageCode, Record<InterfaceLanguage | "native", string>> = languageNames;
 
-const TRADITIONAL_CHINESE_PATTERN = /-(Hant|TW|HK|MO)\b/;
 const LANGUAGE_ALIASES: Record<string, string> = { iw: "he", in: "id", nb: "no", nn: "no", tl: "fil" };
 
 function isLanguageCode(code: string): code is LanguageCode {
@@ -29,7 +28,7 @@ export function matchLanguage(tag: string | null): LanguageCode | null {
     }
     const [primarySubtag = ""] = tag.split("-");
     if (primarySubtag === "zh") {
-        return TRADITIONAL_CHINESE_PATTERN.test(tag) && !tag.includes("Hans") ? "zh-Hant" : "zh-Hans";
+        return isTraditionalChinese(tag) ? "zh-Hant" : "zh-Hans";
     }
     const code = LANGUAGE_ALIASES[primarySubtag] ?? primarySubtag;
     return isLanguageCode(code) ? code : null;

@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { addTestDocument, addTestResult } from "../factories";
 import { createPhone, renderApp } from "../render-app";
@@ -59,6 +60,20 @@ it("shows the progress of a running translation on its row", async () => {
     renderApp(phone);
 
     expect(await screen.findByText("Translating into German · 58%")).toBeOnTheScreen();
+});
+
+it("says that an empty Library could not be fetched", async () => {
+    renderApp(await createPhone());
+
+    expect(await screen.findByText(/can’t reach its server/)).toBeOnTheScreen();
+});
+
+it("announces going offline to a screen reader", async () => {
+    await renderLibrary({ network: createTestNetwork(false) });
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        "You’re offline. AI features need internet.",
+    );
 });
 
 it("offers a way back from an unknown link", async () => {

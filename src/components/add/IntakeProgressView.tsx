@@ -6,6 +6,7 @@ import { Button } from "@/components/controls/Button";
 import { AppText } from "@/components/ui/AppText";
 import { BottomBar } from "@/components/ui/BottomBar";
 import { ProgressBar } from "@/components/ui/ProgressBar";
+import { useProgressAnnouncement } from "@/hooks/use-announcement";
 import type { IntakeProgress } from "@/services/intake/intake-job";
 
 interface IntakeProgressViewProps {
@@ -60,6 +61,7 @@ function PageIllustration({ fraction }: { fraction: number }): ReactNode {
 /** Shows how far an import or a scan has got, with a button that cancels it. */
 export function IntakeProgressView({ title, progress, onCancel }: IntakeProgressViewProps): ReactNode {
     const { label, fraction } = describeProgress(progress);
+    useProgressAnnouncement(label, fraction);
     return (
         <>
             <ScrollView contentContainerStyle={{ flexGrow: 1, justifyContent: "center", padding: 32, gap: 24 }}>
@@ -69,7 +71,7 @@ export function IntakeProgressView({ title, progress, onCancel }: IntakeProgress
                 </AppText>
                 <View className="gap-3">
                     <ProgressBar fraction={fraction} label={label} height={6} />
-                    <AppText aria-live="polite" variant="bodyStrong" color="primary" className="text-center">
+                    <AppText variant="bodyStrong" color="primary" className="text-center">
                         {label}
                     </AppText>
                 </View>

@@ -10,12 +10,14 @@ import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { useChannelMenu } from "@/hooks/use-channel-menu";
 import { useDeleteChannel, useMembers } from "@/hooks/use-channels";
+import { useCurrentDate } from "@/hooks/use-current-date";
 import { hasEnoughMembers, type ChannelRecord } from "@/models/channel";
 import { formatRecentDate, joinMetadata } from "@/utils/format";
 
 /** A Channel in the list, with its Document count and titles. */
 export function ChannelRow({ channel }: { channel: ChannelRecord }): ReactNode {
     const { t } = useTranslation();
+    const now = useCurrentDate();
     const { id, name, documentIds, createdAt } = channel;
     const members = useMembers(documentIds);
     const showMenu = useChannelMenu(channel);
@@ -37,7 +39,7 @@ export function ChannelRow({ channel }: { channel: ChannelRecord }): ReactNode {
                         <AppText variant="meta" color="foregroundSecondary">
                             {joinMetadata([
                                 t("channels.documentCount", { count: documentIds.length }),
-                                formatRecentDate(createdAt),
+                                formatRecentDate(createdAt, now),
                             ])}
                         </AppText>
                         {hasEnoughMembers(documentIds) ? (

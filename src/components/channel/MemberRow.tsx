@@ -5,6 +5,7 @@ import { Pressable, View } from "react-native";
 import { TypeIcon } from "@/components/document/TypeIcon";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
+import { useCurrentDate } from "@/hooks/use-current-date";
 import type { DocumentRecord } from "@/models/document";
 import { formatRecentDate, joinMetadata } from "@/utils/format";
 import { getDetectedLanguageName } from "@/utils/languages";
@@ -19,12 +20,13 @@ interface MemberRowProps {
 /** A Document as a Channel's member, or as a candidate for one. */
 export function MemberRow({ document, isSelected, onPress }: MemberRowProps): ReactNode {
     const { t } = useTranslation();
+    const now = useCurrentDate();
     const { title, sourceType, pageCount, detectedLanguage, createdAt } = document;
     const isCheckbox = isSelected !== undefined;
     const metadata = joinMetadata([
         t("common.pageCount", { count: pageCount }),
         getDetectedLanguageName(detectedLanguage),
-        formatRecentDate(createdAt),
+        formatRecentDate(createdAt, now),
     ]);
     return (
         <Pressable

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { TextAction } from "@/components/controls/TextAction";
 import { AppText } from "@/components/ui/AppText";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import type { MessageRecord } from "@/models/message";
 import { getErrorCodeMessage } from "@/utils/error-message";
 
@@ -26,6 +27,8 @@ function describeFailure({ refusalCode }: MessageRecord): string {
 /** Says why a question was not sent, and offers to send or delete it. */
 export function UnsentQuestionActions(props: UnsentQuestionActionsProps): ReactNode {
     const { question, canRetry, onRetry, onDiscard } = props;
+    const message = describeFailure(question);
+    useAnnouncement(message);
     return (
         <View className="-mt-4 flex-row flex-wrap items-center justify-end gap-x-4">
             <AppText
@@ -34,7 +37,7 @@ export function UnsentQuestionActions(props: UnsentQuestionActionsProps): ReactN
                 color="danger"
                 className={`text-right ${question.refusalCode ? "w-full pt-2" : ""}`}
             >
-                {describeFailure(question)}
+                {message}
             </AppText>
             <TextAction label={t("common.delete")} color="foregroundSecondary" onPress={onDiscard} />
             <TextAction label={t("common.retry")} isDisabled={!canRetry} onPress={onRetry} />

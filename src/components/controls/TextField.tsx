@@ -3,6 +3,7 @@ import { View, type TextInputProps } from "react-native";
 
 import { AppTextInput } from "@/components/controls/AppTextInput";
 import { AppText } from "@/components/ui/AppText";
+import { useAnnouncement } from "@/hooks/use-announcement";
 
 interface TextFieldProps extends Omit<TextInputProps, "onFocus" | "onBlur" | "style"> {
     label: string;
@@ -13,6 +14,7 @@ interface TextFieldProps extends Omit<TextInputProps, "onFocus" | "onBlur" | "st
 export function TextField({ label, error, ...inputProps }: TextFieldProps): ReactNode {
     const [isFocused, setIsFocused] = useState(false);
     const focusClassName = isFocused ? "border-primary" : "border-divider";
+    useAnnouncement(error);
     return (
         <View className="gap-1.5">
             <AppText variant="metaStrong" color="foregroundSecondary">

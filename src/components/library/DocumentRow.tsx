@@ -7,6 +7,7 @@ import { SwipeToDelete } from "@/components/controls/SwipeToDelete";
 import { TypeIcon } from "@/components/document/TypeIcon";
 import { DocumentStatus } from "@/components/library/DocumentStatus";
 import { AppText } from "@/components/ui/AppText";
+import { useCurrentDate } from "@/hooks/use-current-date";
 import { useDialogs } from "@/hooks/use-dialogs";
 import { useDeleteDocument, useRenameDocument } from "@/hooks/use-documents";
 import type { DocumentRecord } from "@/models/document";
@@ -17,13 +18,14 @@ import { getDetectedLanguageName } from "@/utils/languages";
 /** A Library row. A swipe, a long press and a screen reader's actions each lead to Delete. */
 export function DocumentRow({ document, results }: { document: DocumentRecord; results: ResultRecord[] }): ReactNode {
     const { t } = useTranslation();
+    const now = useCurrentDate();
     const { showMenu } = useDialogs();
     const renameDocument = useRenameDocument(document);
     const deleteDocument = useDeleteDocument(document);
     const metadata = joinMetadata([
         t("common.pageCount", { count: document.pageCount }),
         getDetectedLanguageName(document.detectedLanguage),
-        formatRecentDate(document.createdAt),
+        formatRecentDate(document.createdAt, now),
     ]);
 
     function openMenu(): void {

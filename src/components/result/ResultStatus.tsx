@@ -6,6 +6,7 @@ import { TextAction } from "@/components/controls/TextAction";
 import { AppText } from "@/components/ui/AppText";
 import { Notice } from "@/components/ui/Notice";
 import { ProgressBar } from "@/components/ui/ProgressBar";
+import { useProgressAnnouncement } from "@/hooks/use-announcement";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useResultState, type ResultState } from "@/hooks/use-result-polling";
 import { useRetryResult, useStopResult } from "@/hooks/use-results";
@@ -29,10 +30,11 @@ function Progress({ result }: { result: ResultRecord }): ReactNode {
     const { t } = useTranslation();
     const stop = useStopResult(result.id);
     const label = getProgressLabel(result);
+    useProgressAnnouncement(label, getResultProgress(result));
     return (
         <View className="px-5 pb-2">
             <View className="flex-row items-center">
-                <AppText aria-live="polite" variant="meta" color="foregroundSecondary" className="flex-1">
+                <AppText variant="meta" color="foregroundSecondary" className="flex-1">
                     {label}
                 </AppText>
                 <TextAction label={t("result.stop")} isDisabled={stop.isPending} onPress={stop.mutate} />

@@ -14,14 +14,14 @@ interface ScanLanguagePromptProps extends PropsWithChildren {
 /** Introduces text recognition, or refuses the chosen language, above the language and `children` as the actions. */
 export function ScanLanguagePrompt({ title, message, children }: ScanLanguagePromptProps): ReactNode {
     const { t } = useTranslation();
-    const { languageName, isUnreadable } = useScanLanguage();
+    const { inlineLanguageName, isUnreadable } = useScanLanguage();
     return (
         <>
             {isUnreadable ? (
                 <EmptyState
                     icon="language-outline"
                     tone="warning"
-                    title={t("scan.language.unreadableTitle", { language: languageName })}
+                    title={t("scan.language.unreadableTitle", { language: inlineLanguageName })}
                     message={t("scan.language.unreadableMessage")}
                 />
             ) : (

@@ -12,6 +12,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { useMaxFileSizeBytes } from "@/hooks/use-account";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import type { ScanEditor } from "@/hooks/use-scan-editor";
 import { useScanLanguage } from "@/hooks/use-scan-language";
 import type { RecognitionLanguage } from "@/models/recognition-script";
@@ -28,10 +29,14 @@ interface ScanReviewProps {
 /** A scan with pages: the selected one large, all as thumbnails, and what they use of the limits. */
 export function ScanReview({ pages, selectedPageId, editor, onFinish }: ScanReviewProps): ReactNode {
     const { t } = useTranslation();
-    const { languageName, isUnreadable, requireLanguage } = useScanLanguage();
+    const { inlineLanguageName, isUnreadable, requireLanguage } = useScanLanguage();
     const maxSizeBytes = useMaxFileSizeBytes();
     const sizeBytes = getScanSizeBytes(pages);
     const isOverLimit = sizeBytes > maxSizeBytes;
+    const status = editor.isBusy
+        ? t("scan.preparing")
+        : t("scan.pageUsage", { pageCount: pages.length, maxPages: MAX_SCAN_PAGES });
+    useAnnouncement(status);
 
     async function finishScan(): Promise<void> {
         const language = await requireLanguage();
@@ -52,7 +57,10 @@ export function ScanReview({ pages, selectedPageId, editor, onFinish }: ScanRevi
             <ScrollView contentContainerStyle={{ flexGrow: 1, gap: 12, paddingHorizontal: 16, paddingBottom: 12 }}>
                 <ScanLanguageRow />
                 {isUnreadable && (
-                    <Notice tone="warning" message={t("scan.language.unreadableNotice", { language: languageName })} />
+                    <Notice
+                        tone="warning"
+                        message={t("scan.language.unreadableNotice", { language: inlineLanguageName })}
+                    />
                 )}
                 <ScanLimitNotice pages={pages} />
                 <View
@@ -65,11 +73,9 @@ export function ScanReview({ pages, selectedPageId, editor, onFinish }: ScanRevi
                         <ScanPageImage pageId={selectedPageId} resizeMode="contain" />
                     </View>
                 </View>
-                <View aria-live="polite" className="flex-row flex-wrap justify-between gap-x-3">
+                <View className="flex-row flex-wrap justify-between gap-x-3">
                     <AppText variant="meta" color="foregroundSecondary">
-                        {editor.isBusy
-                            ? t("scan.preparing")
-                            : t("scan.pageUsage", { pageCount: pages.length, maxPages: MAX_SCAN_PAGES })}
+                        {status}
                     </AppText>
                     <AppText variant="meta" color={isOverLimit ? "danger" : "foregroundSecondary"}>
                         {t("scan.sizeUsage", { size: formatFileSize(sizeBytes), limit: formatFileSize(maxSizeBytes) })}

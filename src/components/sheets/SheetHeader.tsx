@@ -4,12 +4,14 @@ import { View } from "react-native";
 
 import { IconButton } from "@/components/controls/IconButton";
 import { AppText } from "@/components/ui/AppText";
-import { useOverlayState } from "@/context/overlay-context";
+import { useOverlays } from "@/context/overlay-context";
+import { useAnnouncement } from "@/hooks/use-announcement";
 
 /** A sheet's title and its Close button. */
 export function SheetHeader({ title }: { title: string }): ReactNode {
     const { t } = useTranslation();
-    const { sheet } = useOverlayState();
+    const { dismissSheet } = useOverlays();
+    useAnnouncement(title);
     return (
         <View className="flex-row items-start pt-3 pr-2 pb-2 pl-5">
             <AppText
@@ -21,7 +23,7 @@ export function SheetHeader({ title }: { title: string }): ReactNode {
             >
                 {title}
             </AppText>
-            <IconButton icon="close" label={t("common.close")} onPress={() => sheet?.dismiss()} />
+            <IconButton icon="close" label={t("common.close")} onPress={dismissSheet} />
         </View>
     );
 }

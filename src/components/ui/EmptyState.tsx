@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, View, type ScrollViewProps } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
@@ -11,14 +11,23 @@ interface EmptyStateProps extends PropsWithChildren {
     tone?: Tone;
     title?: string;
     message: string;
+    refreshControl?: ScrollViewProps["refreshControl"];
 }
 
 /** Fills a screen that has nothing to show, or an error: an illustration, a sentence, and `children` as its actions. */
-export function EmptyState({ icon, tone = "primary", title, message, children }: EmptyStateProps): ReactNode {
+export function EmptyState({
+    icon,
+    tone = "primary",
+    title,
+    message,
+    refreshControl,
+    children,
+}: EmptyStateProps): ReactNode {
     const { foreground, background } = TONES[tone];
     const colors = useColors();
     return (
         <ScrollView
+            refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ flexGrow: 1, alignItems: "center", justifyContent: "center", padding: 32, gap: 8 }}
         >

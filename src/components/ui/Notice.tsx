@@ -5,6 +5,7 @@ import { TextAction } from "@/components/controls/TextAction";
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { useColors } from "@/context/theme-context";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { TONES } from "@/theme/tones";
 
 interface NoticeProps {
@@ -18,6 +19,7 @@ interface NoticeProps {
 export function Notice({ message, tone = "neutral", icon, action }: NoticeProps): ReactNode {
     const { foreground, background } = TONES[tone];
     const isProblem = tone === "warning" || tone === "danger";
+    useAnnouncement(isProblem ? message : null);
     return (
         <View
             role={isProblem ? "alert" : undefined}

@@ -1,10 +1,11 @@
 import { useEffect, type ReactNode } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { useOverlays, type ToastContent } from "@/context/overlay-context";
+import { useAnnouncement } from "@/hooks/use-announcement";
 
 const DURATIONS_MS = { success: 2500, error: 6000 };
 
@@ -12,8 +13,8 @@ const DURATIONS_MS = { success: 2500, error: 6000 };
 export function Toast({ toast }: { toast: ToastContent }): ReactNode {
     const { top } = useSafeAreaInsets();
     const { hideToast } = useOverlays();
+    useAnnouncement(toast.message);
     useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(toast.message);
         const timer = setTimeout(hideToast, DURATIONS_MS[toast.tone]);
         return () => clearTimeout(timer);
     }, [toast, hideToast]);

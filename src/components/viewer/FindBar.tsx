@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,6 +7,7 @@ import { IconButton } from "@/components/controls/IconButton";
 import { SearchField } from "@/components/controls/SearchField";
 import { AppText } from "@/components/ui/AppText";
 import { useAndroidBack } from "@/hooks/use-android-back";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import type { Find } from "@/hooks/use-find";
 
 /** Replaces the screen's header while Find is open. */
@@ -16,7 +18,9 @@ export function FindBar({ find }: { find: Find }): ReactNode {
         matchCount > 0
             ? t("viewer.matchPosition", { position: activeMatchIndex + 1, total: matchCount })
             : t("viewer.noMatches");
-    useAndroidBack(() => setQuery(null));
+    const status = query?.trim() ? position : "";
+    useAnnouncement(status);
+    useAndroidBack(useIsFocused() ? () => setQuery(null) : null);
     return (
         <View className="border-b border-divider">
             <View className="min-h-14 flex-row items-center gap-1 pr-4 pl-1">
@@ -32,14 +36,8 @@ export function FindBar({ find }: { find: Find }): ReactNode {
                 </View>
             </View>
             <View className="flex-row items-center pr-2 pl-5">
-                <AppText
-                    role="status"
-                    aria-live="polite"
-                    variant="metaStrong"
-                    color="foregroundSecondary"
-                    className="flex-1"
-                >
-                    {query?.trim() ? position : ""}
+                <AppText role="status" variant="metaStrong" color="foregroundSecondary" className="flex-1">
+                    {status}
                 </AppText>
                 <IconButton
                     icon="chevron-up"

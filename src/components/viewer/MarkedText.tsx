@@ -30,7 +30,8 @@ export function MarkedText({ text, marks = {}, style, ...props }: MarkedTextProp
         ? { backgroundColor: isActive ? colors.activeHighlight : colors.highlight }
         : { textDecorationLine: "underline", textDecorationStyle: "dotted", textDecorationColor: colors.primary };
     return (
-        <AppText selectable {...props} style={[getDirectionStyle(text), style]}>
+        // Selectable text takes focus on Android; the key stops a recycled row from inheriting it.
+        <AppText key={text} selectable {...props} style={[getDirectionStyle(text), style]}>
             {runs.map((run, index) =>
                 run.isMarked ? (
                     <Text key={index} testID={query ? "highlight" : undefined} style={markStyle}>

@@ -3,30 +3,23 @@ import { useTranslation } from "react-i18next";
 
 import { FloatingButton } from "@/components/controls/FloatingButton";
 import { DocumentList } from "@/components/library/DocumentList";
-import { RowsSkeleton } from "@/components/skeletons/RowsSkeleton";
-import { EmptyState } from "@/components/ui/EmptyState";
+import { EmptyLibrary } from "@/components/library/EmptyLibrary";
 import { OfflineBanner } from "@/components/ui/OfflineBanner";
 import { Screen } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/TabHeader";
 import { useAddMenu } from "@/hooks/use-add-menu";
 import { useDocuments } from "@/hooks/use-documents";
-import { useIsFirstSyncRunning } from "@/hooks/use-sync";
 
 /** The Library tab. */
 export default function LibraryScreen(): ReactNode {
     const { t } = useTranslation();
     const documents = useDocuments();
     const openAddMenu = useAddMenu();
-    const placeholder = useIsFirstSyncRunning() ? (
-        <RowsSkeleton />
-    ) : (
-        <EmptyState icon="document-text-outline" message={t("library.empty")} />
-    );
     return (
         <Screen>
             <TabHeader title={t("tabs.library")} />
             <OfflineBanner />
-            {documents.length > 0 ? <DocumentList documents={documents} /> : placeholder}
+            {documents.length > 0 ? <DocumentList documents={documents} /> : <EmptyLibrary />}
             <FloatingButton label={t("library.add")} onPress={openAddMenu} />
         </Screen>
     );

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
+import { Stack, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { OriginalPage } from "@/components/original/OriginalPage";
@@ -22,5 +22,11 @@ export default function OriginalPageScreen(): ReactNode {
     ) {
         return <MissingScreen kind="link" />;
     }
-    return <OriginalPage document={document} pageNumber={pageNumber} />;
+    return (
+        <>
+            {/* A drag pans or turns the page, so it must not also be iOS 26's full-screen Back gesture. */}
+            <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
+            <OriginalPage document={document} pageNumber={pageNumber} />
+        </>
+    );
 }
