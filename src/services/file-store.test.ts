@@ -3,7 +3,7 @@ import * as FileSystem from "expo-file-system/legacy";
 import { NetworkError, StorageError } from "@/models/errors";
 import { deviceFileStore } from "@/services/file-store";
 
-jest.mock("expo-file-system/legacy", () => require("../../test/mock-file-system"));
+jest.mock("expo-file-system/legacy", () => jest.requireActual("../../test/mock-file-system"));
 
 beforeEach(() => jest.clearAllMocks());
 

@@ -3,7 +3,7 @@ import { Share } from "react-native";
 
 import { deviceSharing } from "@/services/sharing";
 
-jest.mock("expo-file-system/legacy", () => require("../../test/mock-file-system"));
+jest.mock("expo-file-system/legacy", () => jest.requireActual("../../test/mock-file-system"));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 it("shares a copy under the file name, escaped for a URI", async () => {

@@ -9,9 +9,9 @@ jest.mock("expo-web-browser");
 jest.mock("expo-linking", () => ({ createURL: (path) => `clearleaf://${path}` }));
 jest.mock("expo-crypto", () => ({
     ...jest.requireActual("expo-crypto"),
-    getRandomValues: (array) => require("node:crypto").randomFillSync(array),
+    getRandomValues: (array) => jest.requireActual("node:crypto").randomFillSync(array),
     digestStringAsync: async (_algorithm, text) =>
-        require("node:crypto").createHash("sha256").update(text).digest("base64"),
+        jest.requireActual("node:crypto").createHash("sha256").update(text).digest("base64"),
 }));
 
 function stubSignInServer() {
