@@ -72,7 +72,8 @@ for (const tag of Object.keys(MESSAGES_BY_TAG)) {
         await pressButton("document.summarize");
         await captureMainScreen("summarize");
         await pressButton("common.back");
-        await pressRow(t("result.translationName", { language: "" }));
+        const language = new Intl.DisplayNames(tag, { type: "language" }).of("de");
+        await pressRow(t("result.translationName", { language }));
         await captureMainScreen("translation");
         await pressButton("result.exportPdf");
         await captureMainScreen("upgrade-export");
