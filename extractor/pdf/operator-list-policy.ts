@@ -13,10 +13,17 @@ const WORD = /\p{L}{4}|\p{Ideographic}{2}/u;
 const WRAPPED_CELL_RISE_EM = { min: 0.9, max: 25 };
 const MIN_CONTINUED_TABLE_BOTTOM_SHARE = 0.8;
 const MIN_HEADING_SIZE_RATIO = 0.85;
+/** More than the single letters and digits of formulas and diagrams. */
+const CELL_TEXT = /\p{L}{3}|\p{Lo}|\d\D?\d/u;
 
 /** Returns whether the content order of spans repeatedly jumps across a gap to cells that line up in a column. */
 export function mayContainTable(spans: readonly TextSpan[]): boolean {
-    const cells = spans.filter((span, index) => index > 0 && isCellJump(spans[index - 1], span));
+    const cells = spans.filter(
+        (span, index) =>
+            index > 0 &&
+            isCellJump(spans[index - 1], span) &&
+            (CELL_TEXT.test(span.text) || CELL_TEXT.test(spans[index - 1].text)),
+    );
     const alignedCells = cells.filter((cell) =>
         cells.some((other) => other !== cell && isAlignedX(cell, other, MAX_ALIGNMENT_ERROR)),
     );

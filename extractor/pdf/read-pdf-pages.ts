@@ -40,6 +40,7 @@ interface PageResult {
 }
 
 const DEFAULT_FONT_SIZE = 10;
+const BATCH_PAGE_COUNT = 4;
 
 /** Reads the positioned text, rulings and structure tree of every page of pdf. */
 export async function readPdfPages(
@@ -53,25 +54,28 @@ export async function readPdfPages(
         hasForm: "IsAcroFormPresent" in metadata.info && metadata.info.IsAcroFormPresent === true,
     };
     const result: PdfPages = { pages: [], pageNumbersToRecognize: [] };
-    let nextSource = loadPageSource(pdf, 1, context);
-    for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
-        const source = await nextSource;
-        if (pageNumber < pdf.numPages) {
-            // pdf.js's worker parses the next page while this thread converts the current one.
-            nextSource = loadPageSource(pdf, pageNumber + 1, context);
+    const readBatch = async (sources: PageSource[]): Promise<void> => {
+        for (const source of sources) {
+            const { layoutPage, needsRecognition } = await readPage(source, context.fonts, result.pages.at(-1));
+            source.page.cleanup();
+            result.pages.push(layoutPage);
+            if (needsRecognition) {
+                result.pageNumbersToRecognize.push(layoutPage.pageNumber);
+            }
+            onProgress(layoutPage.pageNumber);
         }
-        const [{ layoutPage, needsRecognition }] = await Promise.all([
-            readPage(source, context.fonts, result.pages.at(-1)),
-            nextSource,
-        ]);
-        source.page.cleanup();
-        result.pages.push(layoutPage);
-        if (needsRecognition) {
-            result.pageNumbersToRecognize.push(pageNumber);
-        }
-        onProgress(pageNumber);
+    };
+    let batch = await loadBatch(pdf, 1, context);
+    for (let nextPageNumber = 1 + BATCH_PAGE_COUNT; batch.length > 0; nextPageNumber += BATCH_PAGE_COUNT) {
+        // pdf.js's worker parses the next pages while this thread converts the current ones.
+        [batch] = await Promise.all([loadBatch(pdf, nextPageNumber, context), readBatch(batch)]);
     }
     return result;
+}
+
+function loadBatch(pdf: PDFDocumentProxy, firstPageNumber: number, context: DocumentContext): Promise<PageSource[]> {
+    const length = Math.min(BATCH_PAGE_COUNT, pdf.numPages - firstPageNumber + 1);
+    return Promise.all(Array.from({ length }, (_, index) => loadPageSource(pdf, firstPageNumber + index, context)));
 }
 
 async function loadPageSource(
