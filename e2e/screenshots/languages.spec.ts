@@ -62,9 +62,9 @@ for (const tag of Object.keys(MESSAGES_BY_TAG)) {
         await expect(getButton(page, "Export PDF")).toBeEnabled();
 
         const { t, pressButton, pressRow, captureMainScreen } = await switchLanguage(page, tag);
-        await expect(getText(page, "residential-lease")).toBeVisible();
+        await expect(getText(page, "Residential lease").first()).toBeVisible();
         await captureMainScreen("library");
-        await pressRow("residential-lease");
+        await pressRow("Residential lease");
         await captureMainScreen("document");
         await pressButton("document.translate");
         await captureMainScreen("translate");
