@@ -10,6 +10,8 @@ const CELL_PADDING = 22;
 const MAX_COLUMN_WIDTH = 220;
 /** Below this width, a column of sentences wraps into a strip too narrow to read. */
 const MIN_TEXT_COLUMN_WIDTH = 112;
+/** A longer word, such as a web address, may break, so that two columns always fit a phone. */
+const MAX_UNBROKEN_WORD_WIDTH = 136;
 const SAMPLE_ROW_COUNT = 200;
 
 // Han, kana and Hangul are twice as wide as Latin letters, and lines may break between them.
@@ -25,14 +27,15 @@ function measureColumn(cells: string[]): { minimum: number; preferred: number } 
     const words = cells.flatMap((cell) => cell.replace(FULL_WIDTH_PATTERN, " ").split(/[\s-]+/));
     const longestWord = words.reduce((longest, word) => (word.length > longest.length ? word : longest), "");
     const readableWidth = Math.min(preferred / 2, MIN_TEXT_COLUMN_WIDTH);
-    return { minimum: Math.max(estimateWidth(longestWord), readableWidth), preferred };
+    const wordWidth = Math.min(estimateWidth(longestWord), MAX_UNBROKEN_WORD_WIDTH);
+    return { minimum: Math.max(wordWidth, readableWidth), preferred };
 }
 
 function sumValues(values: number[]): number {
     return values.reduce((total, value) => total + value, 0);
 }
 
-/** Fits the columns into `contentWidth` if no word has to break; otherwise gives each the width that its text wants. */
+/** Fits the columns into `contentWidth` if no ordinary word has to break; otherwise gives each the width that its text wants. */
 export function computeTableLayout(tableCells: string[][], contentWidth: number): TableLayout {
     const sampleRows = tableCells.slice(0, SAMPLE_ROW_COUNT);
     const columns = (sampleRows[0] ?? []).map((_, index) => measureColumn(sampleRows.map((row) => row[index] ?? "")));

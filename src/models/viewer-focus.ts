@@ -30,5 +30,6 @@ export function locatePassage(items: ViewerItem[], { order, quote }: Passage): V
 /** Returns how far into `item` the first match of `query` starts, from 0 to 1. */
 export function getMatchFraction(item: ViewerItem, query: string): number {
     const text = foldText(getItemText(item));
-    return text === "" ? 0 : Math.max(text.indexOf(foldText(query.trim())), 0) / text.length;
+    const companionLength = item.type === "text" ? (item.companionText?.length ?? 0) : 0;
+    return text === "" ? 0 : Math.max(text.indexOf(foldText(query.trim())), 0) / (text.length + companionLength);
 }

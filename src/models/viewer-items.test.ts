@@ -27,6 +27,12 @@ it("makes each row of a narrow table an item", () => {
     expect(createItems([createTable(2000, 2)])).toHaveLength(2000);
 });
 
+it("fits two columns on the screen although they hold long web addresses", () => {
+    const address = "https://example.com/standards/cloud_service_agreement";
+
+    expect(createItems([{ kind: "table", tableCells: [[address, address]] }])[0].layout.isWide).toBe(false);
+});
+
 it("repeats the header above each block of a wide table", () => {
     const [, secondBlock] = createItems([createTable(WIDE_TABLE_BLOCK_ROW_COUNT + 1, 8)]);
 

@@ -25,7 +25,7 @@ export function ActionTiles({ actions }: { actions: ToolbarAction[] }): ReactNod
                         accessibilityHint={isDisabled ? t("common.needsInternet") : undefined}
                         disabled={isDisabled}
                         onPress={onPress}
-                        className={`min-h-19 min-w-[27%] shrink grow items-center justify-center gap-1 rounded-card px-1 py-2.5 active:opacity-70 ${isDisabled ? "bg-surface" : "bg-primary-container"}`}
+                        className={`min-h-19 min-w-[22%] shrink grow items-center justify-center gap-1 rounded-card px-1 py-2.5 active:opacity-70 ${isDisabled ? "bg-surface" : "bg-primary-container"}`}
                     >
                         <Icon name={icon} size={24} color={color} />
                         <AppText variant="cellStrong" color={color} numberOfLines={1} adjustsFontSizeToFit>

@@ -11,8 +11,12 @@ import { useTextScale } from "@/hooks/use-text-scale";
 import { getMatchFraction, type ViewerTarget } from "@/models/viewer-focus";
 import type { ViewerItem } from "@/models/viewer-items";
 
-/** How far below the top edge a match comes to rest, so that the text before it shows. */
-const MATCH_TOP_MARGIN = 120;
+/** How far below the top edge a matching item comes to rest, so that the text before it shows. */
+const MATCH_TOP_MARGIN = 72;
+/** A match further than this into a long item is scrolled up to this distance. */
+const MAX_MATCH_OFFSET = 160;
+/** The first pass scrolls by estimated item heights; the second corrects that with the heights measured meanwhile. */
+const SCROLL_PASS_COUNT = 2;
 const VIEWABILITY_CONFIG = { minimumViewTime: 100 };
 
 export interface ViewerHandle {
@@ -35,18 +39,14 @@ interface SectionViewerProps {
     onScroll?(offset: number): void;
 }
 
-async function scrollList(
-    list: FlashListRef<ViewerItem>,
-    item: ViewerItem,
-    { index, query }: ViewerTarget,
-): Promise<void> {
-    // One point past the item's top, so that its predecessor does not count as visible.
-    await list.scrollToIndex({ index, viewOffset: query === undefined ? 1 : -MATCH_TOP_MARGIN });
-    // The item's height is known only now that it has been rendered.
-    const matchOffset = query ? (list.getLayout(index)?.height ?? 0) * getMatchFraction(item, query) : 0;
-    if (matchOffset > MATCH_TOP_MARGIN) {
-        await list.scrollToIndex({ index, viewOffset: matchOffset - MATCH_TOP_MARGIN });
+/** Returns how far past the top of its item the list should scroll to show `target`. */
+function getViewOffset(item: ViewerItem, itemHeight: number, { query }: ViewerTarget): number {
+    if (query === undefined) {
+        // One point past the top, so that the item's predecessor does not count as visible.
+        return 1;
     }
+    const matchOffset = itemHeight * getMatchFraction(item, query);
+    return Math.max(matchOffset - MAX_MATCH_OFFSET, 0) - MATCH_TOP_MARGIN;
 }
 
 /** The virtualized reading view of a Document or a translation. */
@@ -59,12 +59,16 @@ export function SectionViewer({
     ...props
 }: SectionViewerProps): ReactNode {
     const listRef = useRef<FlashListRef<ViewerItem>>(null);
+    const latestTargetRef = useRef<ViewerTarget | null>(null);
     const scale = useTextScale();
 
-    function scrollToTarget(target: ViewerTarget): void {
-        const item = items[target.index];
-        if (listRef.current && item) {
-            void scrollList(listRef.current, item, target);
+    async function scrollToTarget(target: ViewerTarget): Promise<void> {
+        const { index } = target;
+        const item = items[index];
+        latestTargetRef.current = target;
+        for (let pass = 0; item && pass < SCROLL_PASS_COUNT && latestTargetRef.current === target; pass++) {
+            const itemHeight = listRef.current?.getLayout(index)?.height ?? 0;
+            await listRef.current?.scrollToIndex({ index, viewOffset: getViewOffset(item, itemHeight, target) });
         }
     }
 
