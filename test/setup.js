@@ -1,5 +1,7 @@
+import timers from "node:timers";
+
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { notifyManager, onlineManager } from "@tanstack/react-query";
+import { notifyManager, onlineManager, timeoutManager } from "@tanstack/react-query";
 import { act, configure } from "@testing-library/react-native";
 
 import { initializeI18n } from "@/locales/i18n";
@@ -8,6 +10,13 @@ import { initializeI18n } from "@/locales/i18n";
 configure({ asyncUtilTimeout: 60_000 });
 initializeI18n();
 notifyManager.setNotifyFunction((notify) => act(() => void notify()));
+// A request that ends after its test schedules cache eviction, which must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+    setTimeout: (callback, delayMs) => timers.setTimeout(callback, delayMs).unref(),
+    clearTimeout: timers.clearTimeout,
+    setInterval: (callback, delayMs) => timers.setInterval(callback, delayMs).unref(),
+    clearInterval: timers.clearInterval,
+});
 
 beforeEach(async () => {
     await AsyncStorage.clear();

@@ -109,12 +109,12 @@ test("original pages", async ({ page, secondPage }) => {
     await getButton(page, "Zoom in").click();
     await captureScreen(page, "original-zoomed");
     await goBack(page);
-    await waitForUploads(await connectToApi(page), ["residential-lease"]);
+    await waitForUploads(await connectToApi(page), ["Residential lease"]);
 
     const fileUrl = `${API_URL}/documents/*/file`;
     await secondPage.route(fileUrl, (route) => route.abort("internetdisconnected"));
     await signIn(secondPage, { email });
-    await getText(secondPage, "residential-lease").click();
+    await getText(secondPage, "Residential lease").click();
     await openOriginal(secondPage);
     await expect(getText(secondPage, "Original not downloaded")).toBeVisible();
     await captureScreen(secondPage, "original-offline");

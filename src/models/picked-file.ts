@@ -9,6 +9,10 @@ export interface PickedFile {
 }
 
 const EXTENSION_PATTERN = /\.(pdf|docx?|txt)$/i;
+const SLUG_PATTERN = /^[a-z][a-z\d]*(-[a-z\d]+)*$/;
+// An identifier such as "1706.03762v7", a hash, or a default name with a counter.
+const GENERATED_NAME_PATTERN =
+    /^(?:[\d .()v-]+|[\da-f -]{16,}|(?:doc|document|download|file|img|paper|scan|untitled)[\d ()-]*)$/i;
 
 // Control characters, and direction overrides that make a name read as another.
 const INVISIBLE_PATTERN = /[\0-\x1f\x7f\u202a-\u202e\u2066-\u2069]/g;
@@ -27,7 +31,19 @@ export function normalizeTitle(text: string | undefined): string | null {
     return title.trim() || null;
 }
 
-/** Returns `fileName` without its extension as a Document title, or null if nothing is left. */
+/** Returns `fileName` without its extension as a Document title, with a slug turned into words, or null if blank. */
 export function getTitleFromFileName(fileName: string | null): string | null {
-    return normalizeTitle(fileName?.replace(EXTENSION_PATTERN, ""));
+    const name = fileName?.replace(EXTENSION_PATTERN, "").replaceAll("_", " ") ?? "";
+    if (!SLUG_PATTERN.test(name)) {
+        return normalizeTitle(name);
+    }
+    // A hyphen between digits belongs to a date or a number.
+    const words = name.replace(/-(?!\d)|(?<!\d)-/g, " ");
+    return normalizeTitle(words.charAt(0).toUpperCase() + words.slice(1));
+}
+
+/** Chooses a Document's title: its file name, or its `heading` if a website, scanner or other app made the name up. */
+export function chooseTitle(fileName: string | null, heading: string | null): string | null {
+    const nameTitle = getTitleFromFileName(fileName);
+    return nameTitle === null || GENERATED_NAME_PATTERN.test(nameTitle) ? (heading ?? nameTitle) : nameTitle;
 }

@@ -3,10 +3,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AnswerNotes } from "@/components/chat/AnswerNotes";
+import { formatAnswerAsText } from "@/components/chat/citation-label";
 import { CitationChip } from "@/components/chat/CitationChip";
 import { TextAction } from "@/components/controls/TextAction";
 import { AppText } from "@/components/ui/AppText";
 import { Notice } from "@/components/ui/Notice";
+import { useSession } from "@/context/session-context";
 import { useCopyText } from "@/hooks/use-copy-text";
 import type { ChatScope, MessageRecord } from "@/models/message";
 import { getDirectionStyle, isRightToLeft } from "@/utils/text-direction";
@@ -15,6 +17,8 @@ import { getDirectionStyle, isRightToLeft } from "@/utils/text-direction";
 export function Answer({ answer, kind }: { answer: MessageRecord; kind: ChatScope["kind"] }): ReactNode {
     const { t } = useTranslation();
     const copyText = useCopyText();
+    const { documents } = useSession().store;
+    const getTitle = (documentId: string): string => documents.get(documentId)?.title ?? t("chat.citation.deleted");
 
     if (answer.isNotFound) {
         return (
@@ -45,7 +49,7 @@ export function Answer({ answer, kind }: { answer: MessageRecord; kind: ChatScop
                     color="foregroundSecondary"
                     label={t("common.copy")}
                     spokenLabel={t("chat.copyAnswer")}
-                    onPress={() => copyText(answer.text)}
+                    onPress={() => copyText(formatAnswerAsText(answer.statements, getTitle))}
                 />
             </View>
         </View>

@@ -1,4 +1,4 @@
-import { formatCitationLocation } from "@/components/chat/citation-label";
+import { formatAnswerAsText, formatCitationLocation } from "@/components/chat/citation-label";
 
 it.each([
     [null, "p. 3"],
@@ -9,4 +9,12 @@ it.each([
     ["(b)", "(b) · p. 3"],
 ])("formats the marker %p as %p", (marker, expected) => {
     expect(formatCitationLocation({ marker, page: 3 })).toBe(expected);
+});
+
+it("copies each statement with its sources", () => {
+    const citations = [{ documentId: "lease", marker: "4.2", page: 3, isVerified: true }];
+
+    expect(formatAnswerAsText([{ text: "One month.", citations }], () => "Lease")).toBe(
+        "One month. (Lease · § 4.2 · p. 3)",
+    );
 });

@@ -1,7 +1,7 @@
 import { t } from "i18next";
 
 import type { DocumentRecord } from "@/models/document";
-import { getTitleFromFileName, type PickedFile } from "@/models/picked-file";
+import { chooseTitle, type PickedFile } from "@/models/picked-file";
 import type { RecognitionScript } from "@/models/recognition-script";
 import {
     ExtractionError,
@@ -101,7 +101,7 @@ export function importFile(job: ImportJob): Promise<DocumentRecord> {
         const extracted = await extractDocument(job, source, directory);
         assertNotCancelled(job);
         job.onProgress({ stage: "saving" });
-        const title = getTitleFromFileName(file.name) ?? getHeadingTitle(extracted) ?? t("add.untitled");
+        const title = chooseTitle(file.name, getHeadingTitle(extracted)) ?? t("add.untitled");
         return addDocument(store, { ...extracted, title, fileSizeBytes: source.sizeBytes, originalPath });
     });
 }

@@ -14,12 +14,14 @@ import { useDocuments } from "@/hooks/use-documents";
 export default function LibraryScreen(): ReactNode {
     const { t } = useTranslation();
     const documents = useDocuments();
+    const [newestDocument] = documents;
     const openAddMenu = useAddMenu();
     return (
         <Screen>
             <TabHeader title={t("tabs.library")} />
             <OfflineBanner />
-            {documents.length > 0 ? <DocumentList documents={documents} /> : <EmptyLibrary />}
+            {/* The key clears the search and the filter, which could hide a Document that was just added. */}
+            {newestDocument ? <DocumentList key={newestDocument.id} documents={documents} /> : <EmptyLibrary />}
             <FloatingButton label={t("library.add")} onPress={openAddMenu} />
         </Screen>
     );

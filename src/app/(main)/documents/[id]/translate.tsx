@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
@@ -12,7 +13,7 @@ import { Notice } from "@/components/ui/Notice";
 import { OfflineBanner } from "@/components/ui/OfflineBanner";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { useCorrectLanguage } from "@/hooks/use-document-actions";
-import { useStartResult } from "@/hooks/use-results";
+import { useDocumentResults, useStartResult } from "@/hooks/use-results";
 import { useSuggestedLanguages } from "@/hooks/use-suggested-languages";
 import type { LanguageCode } from "@/models/api";
 import type { DocumentRecord } from "@/models/document";
@@ -34,6 +35,9 @@ function TranslateForm({ document }: { document: DocumentRecord }): ReactNode {
     const sourceCode = matchLanguage(document.detectedLanguage);
     const otherSuggestedCodes = suggestedCodes.filter((code) => code !== sourceCode);
     const targetCode = chosenCode ?? otherSuggestedCodes[0] ?? null;
+    const existingTranslation = useDocumentResults(document.id).find(
+        (result) => result.kind === "translation" && result.targetLanguage === targetCode,
+    );
 
     function startTranslation(): void {
         if (targetCode) {
@@ -58,6 +62,17 @@ function TranslateForm({ document }: { document: DocumentRecord }): ReactNode {
             <LanguagePair sourceCode={sourceCode} targetCode={targetCode} onPressSource={correctLanguage} />
             {targetCode !== null && targetCode === sourceCode && (
                 <Notice tone="warning" message={t("translate.sameLanguage")} />
+            )}
+            {existingTranslation && (
+                <Notice
+                    tone="primary"
+                    message={t("translate.alreadyTranslated")}
+                    action={{
+                        label: t("translate.openExisting"),
+                        onPress: () =>
+                            router.replace({ pathname: "/results/[id]", params: { id: existingTranslation.id } }),
+                    }}
+                />
             )}
             {isCompact && termsSwitch}
         </View>
