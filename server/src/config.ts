@@ -112,12 +112,14 @@ const generalSchema = z
         TRANSLATION_BATCH_SIZE: countSchema.default(16),
         CHROMIUM_PATH: z.string().optional(),
         EXPORT_CONCURRENCY: countSchema.default(2),
+        EXPORT_TIMEOUT_MS: countSchema.default(180_000),
     })
     .transform((env) => ({
         logLevel: env.LOG_LEVEL,
         translationBatchSize: env.TRANSLATION_BATCH_SIZE,
         chromiumPath: env.CHROMIUM_PATH,
         exportConcurrency: env.EXPORT_CONCURRENCY,
+        exportTimeoutMs: env.EXPORT_TIMEOUT_MS,
     }));
 
 // Every group reads the same environment, so that one error lists all invalid variables.

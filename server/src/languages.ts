@@ -18,16 +18,14 @@ const MAX_LANGUAGE_TAG_LENGTH = 35;
 const DEFAULT_SCRIPT = "Latn";
 const RIGHT_TO_LEFT_SCRIPTS = new Set(["Adlm", "Arab", "Hebr", "Nkoo", "Rohg", "Syrc", "Thaa"]);
 
-const englishNames = new Intl.DisplayNames("en", { type: "language" });
-
 /** Any well-formed BCP 47 tag, as a source language can be one that is not a target. */
 export const languageTagSchema = z
     .string()
     .max(MAX_LANGUAGE_TAG_LENGTH)
     .refine(isLanguageTag, "must be a BCP 47 language tag");
 
-/** Tells whether `tag` is well-formed, which every other function of this module requires. */
-export function isLanguageTag(tag: string): boolean {
+/** Tells whether `tag` is well-formed, which every exported function of this module requires. */
+function isLanguageTag(tag: string): boolean {
     try {
         new Intl.Locale(tag);
         return true;
@@ -39,10 +37,10 @@ export function isLanguageTag(tag: string): boolean {
     }
 }
 
-/** Returns the English name of `tag`, such as "Simplified Chinese", or the bare tag if CLDR has no name for it. */
-export function getLanguageName(tag: string): string {
+/** Returns the name of `tag` in `locale`, such as "Simplified Chinese", or the bare tag if CLDR has no name for it. */
+export function getLanguageName(tag: string, locale = "en"): string {
     const { baseName } = new Intl.Locale(tag);
-    return englishNames.of(baseName) ?? baseName;
+    return new Intl.DisplayNames(locale, { type: "language" }).of(baseName) ?? baseName;
 }
 
 /** Returns the ISO 15924 code of the script that `tag` is most likely written in, such as "Arab" or "Jpan". */

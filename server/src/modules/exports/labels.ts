@@ -7,8 +7,9 @@ export interface Labels {
     keyPoints: string;
     original: string;
     notTranslated: string;
+    notSummarized: string;
     checkOriginal: string;
-    formatPage: (page: number) => string;
+    formatPage: (page: number | string) => string;
 }
 
 const ENGLISH: Labels = {
@@ -19,6 +20,7 @@ const ENGLISH: Labels = {
     keyPoints: "Key points",
     original: "Original",
     notTranslated: "Not translated",
+    notSummarized: "Not summarized",
     checkOriginal: "Check against the original",
     formatPage: (page) => `p. ${page}`,
 };
@@ -33,6 +35,7 @@ const LABELS: Labels[] = [
         keyPoints: "Kernpunkte",
         original: "Original",
         notTranslated: "Nicht übersetzt",
+        notSummarized: "Nicht zusammengefasst",
         checkOriginal: "Mit dem Original vergleichen",
         formatPage: (page) => `S. ${page}`,
     },
@@ -44,6 +47,7 @@ const LABELS: Labels[] = [
         keyPoints: "Puntos clave",
         original: "Original",
         notTranslated: "Sin traducir",
+        notSummarized: "Sin resumir",
         checkOriginal: "Compara con el original",
         formatPage: (page) => `p. ${page}`,
     },
@@ -55,6 +59,7 @@ const LABELS: Labels[] = [
         keyPoints: "Points clés",
         original: "Original",
         notTranslated: "Non traduit",
+        notSummarized: "Non résumé",
         checkOriginal: "À comparer avec l’original",
         formatPage: (page) => `p. ${page}`,
     },
@@ -66,6 +71,7 @@ const LABELS: Labels[] = [
         keyPoints: "要点",
         original: "原文",
         notTranslated: "未翻译",
+        notSummarized: "未纳入摘要",
         checkOriginal: "请对照原文核对",
         formatPage: (page) => `第 ${page} 页`,
     },

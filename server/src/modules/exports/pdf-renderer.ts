@@ -7,7 +7,6 @@ import { resolveFontFile } from "./fonts.js";
 
 /** Every request to this reserved host is answered from memory or from a font package. */
 const ORIGIN = "https://export.invalid";
-const RENDER_TIMEOUT_MS = 180_000;
 const MAX_WAITING_PER_SLOT = 5;
 const RETRY_AFTER_SECONDS = 10;
 
@@ -23,7 +22,7 @@ export class PdfRenderer {
     private readonly limit: LimitFunction;
 
     constructor(
-        private readonly config: Pick<Config, "chromiumPath" | "exportConcurrency">,
+        private readonly config: Pick<Config, "chromiumPath" | "exportConcurrency" | "exportTimeoutMs">,
         private readonly launchBrowser = launchChromium,
     ) {
         this.limit = pLimit(config.exportConcurrency);
@@ -48,12 +47,33 @@ export class PdfRenderer {
     private async printWithRestart(source: PdfSource): Promise<Buffer> {
         const browser = await this.getBrowser();
         try {
-            return await printPage(browser, source);
+            return await this.printWithTimeout(browser, source);
         } catch (error) {
-            if (browser.isConnected()) {
+            if (error instanceof ApiError || browser.isConnected()) {
                 throw error;
             }
-            return printPage(await this.getBrowser(), source);
+            return this.printWithTimeout(await this.getBrowser(), source);
+        }
+    }
+
+    /** A Chromium that hangs cannot close a single page, so a timeout stops all of it. Its other exports restart. */
+    private async printWithTimeout(browser: Browser, source: PdfSource): Promise<Buffer> {
+        const { exportTimeoutMs } = this.config;
+        let closing: Promise<void> | undefined;
+        const timer = setTimeout(() => {
+            closing = browser.close();
+        }, exportTimeoutMs);
+        try {
+            return await printPage(browser, source);
+        } catch (error) {
+            if (!closing) {
+                throw error;
+            }
+            await closing;
+            const message = `Rendering the PDF exceeded the limit of ${exportTimeoutMs} ms.`;
+            throw new ApiError("service_unavailable", message, { cause: error });
+        } finally {
+            clearTimeout(timer);
         }
     }
 
@@ -81,23 +101,13 @@ export async function launchChromium(config: Pick<Config, "chromiumPath">): Prom
 
 async function printPage(browser: Browser, source: PdfSource): Promise<Buffer> {
     const context = await browser.newContext({ javaScriptEnabled: false });
-    // page.pdf() has no timeout of its own, and rejects when its context closes.
-    let hasTimedOut = false;
-    const timer = setTimeout(() => {
-        hasTimedOut = true;
-        void context.close();
-    }, RENDER_TIMEOUT_MS);
     try {
         await context.route("**/*", (route) => serveResource(route, source));
         const page = await context.newPage();
         await page.goto(ORIGIN, { timeout: 0 });
         await waitForFonts(page);
         return await page.pdf({ preferCSSPageSize: true, printBackground: true, tagged: true, outline: true });
-    } catch (error) {
-        const message = `Rendering the PDF exceeded the limit of ${RENDER_TIMEOUT_MS / 1000} s.`;
-        throw hasTimedOut ? new ApiError("service_unavailable", message, { cause: error }) : error;
     } finally {
-        clearTimeout(timer);
         await context.close();
     }
 }

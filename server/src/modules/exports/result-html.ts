@@ -1,3 +1,4 @@
+import { getLanguageName } from "../../languages.js";
 import type { Section } from "../documents/schemas.js";
 import type { ResultResponse, ResultSection, SectionWarning } from "../results/schemas.js";
 import { getDistinctCharacters, renderFontProbe } from "./font-probe.js";
@@ -61,7 +62,7 @@ function renderHeader(layout: Layout): Markup {
     const { title, kind, labels, createdAt, sourceStyle, targetStyle } = layout;
     const hasSourceLanguage = kind === "translation" && layout.sourceLanguage !== null;
     const styles = hasSourceLanguage ? [sourceStyle, targetStyle] : [targetStyle];
-    const languages = styles.map((style) => getLanguageName(style, labels)).join(" → ");
+    const languages = styles.map(({ language }) => getLanguageName(language, labels.locale)).join(" → ");
     const date = createdAt.toLocaleDateString(labels.locale, { dateStyle: "long", timeZone: "UTC" });
     // The title is not translated, so it is set in the Document's own language.
     return html`<header>
@@ -76,8 +77,9 @@ function renderSummary(layout: Layout): Markup[] {
     const firstKeyPoint = sections.find(({ kind }) => kind === "list");
     return sections.map((section) => {
         const suffix = section.kind === "list" ? renderCitation(layout, section.page) : undefined;
+        const note = renderOmittedPages(layout, section.warnings);
         return html`${section === firstKeyPoint && renderLabel(layout, "caption key-points", labels.keyPoints)}
-            <div class="row ${section.kind}">${renderSection(section, targetStyle, { suffix })}</div>`;
+            <div class="row ${section.kind}">${renderSection(section, targetStyle, { suffix, note })}</div>`;
     });
 }
 
@@ -115,10 +117,16 @@ function renderWarnings(layout: Layout, warnings: SectionWarning[]): Markup | un
     return renderLabel(layout, "warning", [note, ...values].join(" · "));
 }
 
-function renderLabel({ labelStyle }: Layout, className: string, text: string): Markup {
-    return html`<p class="label ${className}"><bdi ${renderStyleAttributes(labelStyle)}>${text}</bdi></p>`;
+/** The only warning of a summary lists the pages whose text Gemini blocked. */
+function renderOmittedPages(layout: Layout, warnings: SectionWarning[]): Markup | undefined {
+    if (warnings.length === 0) {
+        return undefined;
+    }
+    const { notSummarized, formatPage } = layout.labels;
+    const pages = warnings.flatMap(({ values }) => values).join(", ");
+    return renderLabel(layout, "warning", `${notSummarized} · ${formatPage(pages)}`);
 }
 
-function getLanguageName({ language }: TextStyle, { locale }: Labels): string {
-    return new Intl.DisplayNames(locale, { type: "language" }).of(new Intl.Locale(language).baseName) ?? language;
+function renderLabel({ labelStyle }: Layout, className: string, text: string): Markup {
+    return html`<p class="label ${className}"><bdi ${renderStyleAttributes(labelStyle)}>${text}</bdi></p>`;
 }

@@ -1,4 +1,4 @@
-import { getLanguageDirection, getLanguageScript, isLanguageTag } from "../../languages.js";
+import { getLanguageDirection, getLanguageScript } from "../../languages.js";
 import { html, type Markup } from "./markup.js";
 
 const UNDETERMINED_LANGUAGE = "und";
@@ -14,7 +14,7 @@ export interface TextStyle {
 
 /** Returns the style of a language, which may be unknown. */
 export function getTextStyle(tag: string | null): TextStyle {
-    const language = tag && isLanguageTag(tag) ? tag : UNDETERMINED_LANGUAGE;
+    const language = tag ?? UNDETERMINED_LANGUAGE;
     return { language, script: getLanguageScript(language), direction: getLanguageDirection(language) };
 }
 
