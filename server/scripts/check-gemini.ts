@@ -77,7 +77,13 @@ async function checkSummary(gemini: GeminiClient): Promise<string[]> {
 }
 
 async function checkQuestion(gemini: GeminiClient): Promise<string[]> {
-    const member = { id: randomUUID(), title: "Lease", language: "en", index: await buildDocumentIndex(SECTIONS) };
+    const member = {
+        id: randomUUID(),
+        title: "Lease",
+        language: "en",
+        loadSections: () => Promise.resolve(SECTIONS),
+        loadIndex: () => buildDocumentIndex(SECTIONS),
+    };
     const { text, statements } = await generateAnswer(gemini, { text: QUESTION, history: [], members: [member] });
     if (!statements.some(({ citations }) => citations.some(({ isVerified }) => isVerified))) {
         throw new AiError("invalid_response", `The answer has no verified citation: ${text}`);

@@ -7,6 +7,10 @@ export const idSchema = z.uuid().toLowerCase();
 
 export const idParamsSchema = z.object({ id: idSchema });
 
+export const revisionQuerySchema = z.object({
+    afterRevision: z.coerce.number().int().min(0).max(MAX_INTEGER).default(0),
+});
+
 export const timestampSchema = z.iso.datetime();
 
 export const noContentSchema = z.undefined().describe("No content");

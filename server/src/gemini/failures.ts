@@ -38,7 +38,7 @@ export function convertSdkError(error: unknown): AiError {
     const { status, headers } = httpError;
     const code = errorBodySchema.safeParse(httpError.error).data?.error.code ?? "none";
     const message = `Gemini returned HTTP ${status} with error code ${code}`;
-    if (BLOCK_CODES.has(code)) {
+    if (isBlockCode(code)) {
         return new AiError("blocked", message);
     }
     if (status >= 500 || (TRANSIENT_CLIENT_STATUSES.has(status) && code !== DAILY_QUOTA_CODE)) {
@@ -52,8 +52,13 @@ export function convertSdkError(error: unknown): AiError {
 /** Converts the `status` and error codes of an interaction that did not complete to an AiError. */
 export function convertInteractionStatus(status: string, errorCodes: string[]): AiError {
     const message = `Gemini interaction has status ${status} and error codes [${errorCodes.join(", ")}]`;
-    if (errorCodes.some((code) => BLOCK_CODES.has(code))) {
+    if (errorCodes.some(isBlockCode)) {
         return new AiError("blocked", message);
     }
     return status === "failed" ? new TransientError(message) : new AiError("invalid_response", message);
+}
+
+/** Google's guide lists bare codes, and the SDK's types describe a code as a URI, so only its last segment counts. */
+function isBlockCode(code: string): boolean {
+    return BLOCK_CODES.has(code.replace(/^.*[/#]/, "").toLowerCase());
 }

@@ -135,15 +135,19 @@ describe("a faulty model", () => {
         ["garbage", "invalid_response"],
         ["truncate", "invalid_response"],
         ["fail", "ai_unavailable"],
-        ["hang", "timeout"],
     ] as const)("set to %s gives a failure with code %s, never a not-found answer", async (failure, errorCode) => {
         const { thread } = await createLeaseThread();
         gemini.setBehavior({ failures: [failure] });
-        if (failure === "hang") {
-            server.context.config.gemini.timeoutMs = 50;
-        }
 
         expect(await thread.ask()).toMatchObject({ status: "failed", errorCode, isNotFound: false });
+    });
+
+    it("fails the answer when it exceeds the timeout", async () => {
+        const { thread } = await createLeaseThread();
+        gemini.setBehavior({ failures: ["hang"] });
+        server.context.config.gemini.timeoutMs = 50;
+
+        expect(await thread.ask()).toMatchObject({ status: "failed", errorCode: "timeout", isNotFound: false });
     });
 });
 
@@ -155,7 +159,7 @@ describe("a failed answer", () => {
         return { user, thread, questionId, failedAnswer: await thread.ask(RENT_QUESTION, questionId) };
     }
 
-    it("is written anew when its question is sent again", async () => {
+    it("is generated again when its question is sent again", async () => {
         const { thread, questionId, failedAnswer } = await createFailedAnswer();
 
         const answer = await thread.ask(RENT_QUESTION, questionId);

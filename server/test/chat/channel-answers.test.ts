@@ -103,6 +103,13 @@ describe("a Channel that is too large to send whole", () => {
         expect(answer.text).toContain("cellar");
     });
 
+    it("asks again for keywords that were unreadable", async () => {
+        const { thread } = await createChannel([buildLongText(), [EVIDENCE]]);
+        gemini.setBehavior({ failures: ["garbage"], maxFailureCount: 1 });
+
+        expect((await thread.ask(QUESTION)).text).toContain("cellar");
+    });
+
     it("fails the answer when the question cannot be rewritten", async () => {
         const { thread } = await createChannel([buildLongText(), [FILLER]]);
         gemini.setBehavior({ failures: ["payment_required"], maxFailureCount: 1 });

@@ -4,6 +4,7 @@ import type { AnswerInput } from "../../src/modules/chat/prompts/answer.js";
 import type { MessageResponse, ThreadChanges } from "../../src/modules/chat/schemas.js";
 import { startFakeGemini } from "../fake-gemini/index.js";
 import { buildSections, createDocument, createUser, type TestDocument, type TestUser } from "../support/factories.js";
+import { createScenarios } from "../support/scenarios.js";
 import { startTestServer } from "../support/test-server.js";
 
 export const RENT_QUESTION = "How much is the monthly rent?";
@@ -67,9 +68,7 @@ export async function startChatServer() {
             await server.request(user, "POST", "/channels", channel);
             return openThread(user, channel.id);
         },
-        getUsedQuota: async (user: TestUser) => {
-            return (await server.request(user, "GET", "/me")).json<{ quota: { used: number } }>().quota.used;
-        },
+        getUsedQuota: createScenarios(server).getUsedQuota,
         listTasks: () => gemini.requests.map(({ task }) => task),
         getLastInput: () => JSON.parse(gemini.requests.at(-1)?.input ?? "null") as AnswerInput,
     };

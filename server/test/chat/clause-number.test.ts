@@ -3,27 +3,32 @@ import { getClauseNumber } from "../../src/modules/chat/answering/clause-number.
 import type { Section } from "../../src/modules/documents/schemas.js";
 import { buildSections } from "../support/factories.js";
 
-const heading = (marker?: string, level = 1) => ({ kind: "heading", level, marker, text: "Rent" }) as const;
-const item = (marker: string, level = 1) => ({ kind: "list", level, marker, text: "Text" }) as const;
+const buildHeading = (marker?: string, level = 1) => ({ kind: "heading", level, marker, text: "Rent" }) as const;
+const buildItem = (marker: string, level = 1) => ({ kind: "list", level, marker, text: "Text" }) as const;
 
 describe("getClauseNumber", () => {
     it.each<[string, (string | Partial<Section>)[], string | null]>([
-        ["its own number", [heading("4"), item("4.2")], "4.2"],
-        ["its heading's number for a paragraph", [heading("§ 9"), "Text"], "§ 9"],
+        ["its own number", [buildHeading("4"), buildItem("4.2")], "4.2"],
+        ["its own number if that ends in an item's label", [buildItem("4.2(a)"), buildItem("4.2(b)")], "4.2(b)"],
+        ["its heading's number for a paragraph", [buildHeading("§ 9"), "Text"], "§ 9"],
         ["the number in its heading's text", [{ kind: "heading", text: "§ 9 Kündigung" }, "Text"], "§ 9"],
-        ["the enclosing clause's number for a bullet", [item("3."), item("•", 2)], "3."],
+        ["the enclosing clause's number for a bullet", [buildItem("3."), buildItem("•", 2)], "3."],
         [
             "the clause's number before an item's label",
-            [heading("4"), item("4.2"), item("(a)", 2), item("(b)", 2)],
+            [buildHeading("4"), buildItem("4.2"), buildItem("(a)", 2), buildItem("(b)", 2)],
             "4.2 (b)",
         ],
-        ["the heading's number after a numbered list", [heading("4"), item("1."), item("2."), "Text"], "4"],
         [
-            "the chapter's number under an unnumbered subheading",
-            [heading("4"), heading("4.1", 2), heading(undefined, 2), "Text"],
+            "the heading's number after a numbered list",
+            [buildHeading("4"), buildItem("1."), buildItem("2."), "Text"],
             "4",
         ],
-        ["nothing under an unnumbered heading", [heading("4"), item("4.2"), heading(), "Text"], null],
+        [
+            "the chapter's number under an unnumbered subheading",
+            [buildHeading("4"), buildHeading("4.1", 2), buildHeading(undefined, 2), "Text"],
+            "4",
+        ],
+        ["nothing under an unnumbered heading", [buildHeading("4"), buildItem("4.2"), buildHeading(), "Text"], null],
         ["nothing for a year in a heading", [{ kind: "heading", text: "2026 in review" }, "Text"], null],
     ])("gives a Section %s", (_name, items, expected) => {
         const sections = buildSections(items);

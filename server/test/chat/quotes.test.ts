@@ -15,6 +15,7 @@ describe("findQuote", () => {
         ["a ligature", "a ﬁxed term", "fixed term", "ﬁxed term"],
         ["Unicode form", "le de\u0301po\u0302t est", "dépôt", "de\u0301po\u0302t"],
         ["character width", "賃料は９５０円とする", "950円", "９５０円"],
+        ["number format", "Die Miete: 1.250,50 Euro", "1,250.50 Euro", "1.250,50 Euro"],
     ])("returns the Section's own spelling when the quote differs in %s", (_name, text, quote, expected) => {
         expect(findQuote(buildPassage({ text }), quote)).toBe(expected);
     });
@@ -29,6 +30,14 @@ describe("findQuote", () => {
         const passage = buildPassage({ text: "The rent is 950 euros. The rent is not payable in cash." });
 
         expect(findQuote(passage, quote)).toBeUndefined();
+    });
+
+    it.each([
+        ["the end of a longer number", "The rent is 1,950 euros.", "950 euros"],
+        ["the start of a longer number", "The rent is 9500 euros.", "The rent is 950"],
+        ["a number with a decimal separator", "The rate is 1.5 percent.", "15 percent"],
+    ])("does not take %s for the quoted number", (_name, text, quote) => {
+        expect(findQuote(buildPassage({ text }), quote)).toBeUndefined();
     });
 
     it("cuts a quote after 15 words", () => {

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { fitsContext, selectPassages } from "../../src/modules/chat/retrieval/context.js";
-import { buildDocumentIndex } from "../../src/modules/chat/retrieval/document-index.js";
+import { buildDocumentIndex, narrowIndex } from "../../src/modules/chat/retrieval/document-index.js";
 import { rankPassages } from "../../src/modules/chat/retrieval/ranking.js";
 import { buildSections } from "../support/factories.js";
 
@@ -68,6 +68,17 @@ describe("rankPassages", () => {
         expect((await findBest([{ kind: "table", tableCells }], "gasket"))?.text).toMatch(
             /^Item \| Price\nPart.*Gasket \| 12$/s,
         );
+    });
+});
+
+describe("narrowIndex", () => {
+    it("keeps each selected passage under its heading", async () => {
+        const filler = Array<string>(50).fill("The tenant pays the rent,");
+        const index = await buildIndex([...filler, { kind: "heading", text: "Garage" }, "Bicycles are not allowed,"]);
+
+        const { passages } = await narrowIndex(index, new Set(index.passages.slice(filler.length)));
+
+        expect(passages).toMatchObject([{ text: "Garage" }, { text: "Bicycles are not allowed,", headingIndex: 0 }]);
     });
 });
 

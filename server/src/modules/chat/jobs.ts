@@ -2,6 +2,7 @@ import type { InferAttributes, WhereOptions } from "sequelize";
 import { z } from "zod";
 import type { AppContext } from "../../context.js";
 import { AiError } from "../../gemini/ai-error.js";
+import { classifyJobError } from "../../gemini/job-failure.js";
 import { createUserGeminiClient } from "../../gemini/user-client.js";
 import { runWithCancellation } from "../../plugins/cancellation.js";
 import { buildLiveJobCondition, defineJob, type JobExecution } from "../../plugins/queue.js";
@@ -46,12 +47,7 @@ export async function answerQuestion(context: AppContext, messageId: string, exe
         });
         await finishAnswer(context, message, { ...answer, status: "sent" });
     } catch (error) {
-        const isAiFailure = error instanceof AiError;
-        if (execution.signal.aborted || (!isAiFailure && !execution.isLastAttempt)) {
-            throw error;
-        }
-        const errorCode = isAiFailure ? error.code : "internal_error";
-        context.logger[isAiFailure ? "warn" : "error"]({ err: error, messageId, errorCode }, "Answer failed");
+        const errorCode = classifyJobError(error, execution, context.logger.child({ messageId }), "Answer failed");
         await finishAnswer(context, message, { status: "failed", errorCode });
     }
 }

@@ -1,10 +1,10 @@
 import { Op } from "sequelize";
+import { splitText } from "../../split-text.js";
 import { Document } from "../documents/model.js";
-import { splitText } from "../translation/split-text.js";
-import type { Member, Question } from "./answering/excerpts.js";
+import type { Member, Question } from "./answering/question.js";
 import { Message } from "./model.js";
 import type { Turn } from "./prompts/answer.js";
-import { loadDocumentIndex } from "./retrieval/index-cache.js";
+import { loadDocumentIndex, loadIndexedSections } from "./retrieval/index-cache.js";
 
 const HISTORY_TURN_COUNT = 6;
 const MAX_HISTORY_ANSWER_LENGTH = 2_000;
@@ -34,11 +34,11 @@ async function loadHistory({ threadId, position }: Message): Promise<Turn[]> {
 async function loadMembers(userId: string, documentIds: string[]): Promise<Member[]> {
     const documents = await Document.findAll({ where: { id: documentIds, userId } });
     documents.sort((first, second) => documentIds.indexOf(first.id) - documentIds.indexOf(second.id));
-    const members: Member[] = [];
-    // One at a time, because building an index takes several times the memory that the finished index does.
-    for (const document of documents) {
-        const { id, title, detectedLanguage: language } = document;
-        members.push({ id, title, language, index: await loadDocumentIndex(document) });
-    }
-    return members;
+    return documents.map((document) => ({
+        id: document.id,
+        title: document.title,
+        language: document.detectedLanguage,
+        loadSections: () => loadIndexedSections(document),
+        loadIndex: () => loadDocumentIndex(document),
+    }));
 }

@@ -11,7 +11,7 @@ import { answerQuestionJob } from "./jobs.js";
 import { Message, Thread } from "./model.js";
 import type { SendMessageRequest, ThreadChanges } from "./schemas.js";
 import { getOwnedScope, type Scope } from "./scope.js";
-import { toThreadChanges } from "./threads.js";
+import { serializeThreadChanges } from "./threads.js";
 
 /** Stores a question and enqueues its answer. Repeating it adds nothing, and restarts the answer if that failed. */
 export function sendQuestion(
@@ -26,7 +26,7 @@ export function sendQuestion(
         const thread = await lockThread(userId, threadId, scope, transaction);
         const existingTurn = await findTurn(thread, request.id, transaction);
         if (existingTurn && existingTurn.answer.status !== "failed") {
-            return toThreadChanges(thread, [existingTurn.question, existingTurn.answer]);
+            return serializeThreadChanges(thread, [existingTurn.question, existingTurn.answer]);
         }
 
         assertEnoughMembers(scope);
@@ -43,7 +43,7 @@ export function sendQuestion(
             { messageId: answer.id },
             { user, subjectId: answer.id, transaction },
         );
-        return toThreadChanges(thread, [question, answer]);
+        return serializeThreadChanges(thread, [question, answer]);
     });
 }
 

@@ -1,9 +1,9 @@
 import type { AppContext } from "../../context.js";
 import type { App } from "../../module.js";
-import { idParamsSchema, noContentSchema } from "../../schemas.js";
+import { idParamsSchema, noContentSchema, revisionQuerySchema } from "../../schemas.js";
 import { limitAiRequests } from "../limits/ai-limits.js";
 import { sendQuestion } from "./questions.js";
-import { sendMessageSchema, threadChangesQuerySchema, threadChangesSchema, threadListSchema } from "./schemas.js";
+import { sendMessageSchema, threadChangesSchema, threadListSchema } from "./schemas.js";
 import { clearThread, getThreadChanges, listThreads } from "./threads.js";
 
 /** Registers the routes under /threads, where a thread's ID is its Document's or Channel's. */
@@ -42,7 +42,7 @@ export function registerChatRoutes(app: App, context: AppContext): void {
                 operationId: "getThreadChanges",
                 summary: "Get the Messages that were added or changed after a revision",
                 params: idParamsSchema,
-                querystring: threadChangesQuerySchema,
+                querystring: revisionQuerySchema,
                 response: { 200: threadChangesSchema },
             },
         },

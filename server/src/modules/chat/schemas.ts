@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { aiErrorCodeSchema } from "../../gemini/ai-error.js";
-import { idSchema, MAX_INTEGER, timestampSchema } from "../../schemas.js";
+import { idSchema, timestampSchema } from "../../schemas.js";
 
 const MAX_QUESTION_LENGTH = 2_000;
 
@@ -53,10 +53,6 @@ export const threadChangesSchema = z
         messages: z.array(messageSchema),
     })
     .meta({ id: "ThreadChanges" });
-
-export const threadChangesQuerySchema = z.object({
-    afterRevision: z.coerce.number().int().min(0).max(MAX_INTEGER).default(0),
-});
 
 export const sendMessageSchema = z.object({ id: idSchema, text: z.string().trim().min(1).max(MAX_QUESTION_LENGTH) });
 

@@ -27,11 +27,11 @@ export async function getThreadChanges(
         return { revision: 0, clearedAtRevision: 0, messages: [] };
     }
     if (thread.revision <= afterRevision) {
-        return toThreadChanges(thread, []);
+        return serializeThreadChanges(thread, []);
     }
     // The thread was read first, so a change in between is sent twice rather than skipped.
     const where = { threadId, revision: { [Op.gt]: afterRevision } };
-    return toThreadChanges(thread, await Message.findAll({ where, order: ["position"] }));
+    return serializeThreadChanges(thread, await Message.findAll({ where, order: ["position"] }));
 }
 
 /** Deletes every Message of a thread, including an answer that is still being written. */
@@ -58,8 +58,8 @@ export async function advanceRevision(threadId: string, transaction: Transaction
 }
 
 /** Converts a thread and some of its Messages to their API form. */
-export function toThreadChanges({ revision, clearedAtRevision }: Thread, messages: Message[]): ThreadChanges {
-    return { revision, clearedAtRevision, messages: messages.map(toMessageResponse) };
+export function serializeThreadChanges({ revision, clearedAtRevision }: Thread, messages: Message[]): ThreadChanges {
+    return { revision, clearedAtRevision, messages: messages.map(serializeMessage) };
 }
 
 /** Returns null if the scope is the user's and has no thread yet. */
@@ -71,7 +71,7 @@ async function findOwnedThread(userId: string, threadId: string): Promise<Thread
     return thread;
 }
 
-function toMessageResponse(message: Message): MessageResponse {
+function serializeMessage(message: Message): MessageResponse {
     const { position, documentIds, createdAt, ...fields } = message.get();
     return { ...fields, role: message.questionId ? "assistant" : "user", createdAt: createdAt.toISOString() };
 }

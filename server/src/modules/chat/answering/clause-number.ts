@@ -12,7 +12,7 @@ const HEADING_NUMBER = /^(?:§\s*\p{Nd}+\p{Ll}?|\p{Nd}{1,2}(?:\.\p{Nd}+)*\.?)(?=
 /** Returns the number by which a reader would refer to a Section, such as "4.2" or "§ 9 (2)", if it has one. */
 export function getClauseNumber(sections: readonly Section[], section: Section): string | null {
     const label = getLabel(section);
-    if (label && !ITEM_LABEL.test(label)) {
+    if (label && (CLAUSE_LABEL.test(label) || !ITEM_LABEL.test(label))) {
         return label;
     }
     const parent = findNumberedParent(sections, section);

@@ -1,28 +1,13 @@
 import type { GeminiClient } from "../../../gemini/client.js";
 import type { Section } from "../../documents/schemas.js";
-import { splitText } from "../../translation/split-text.js";
-import type { AnswerInput, Turn } from "../prompts/answer.js";
-import { KEYWORDS_PROMPT, type KeywordsInput } from "../prompts/keywords.js";
+import type { AnswerInput } from "../prompts/answer.js";
 import { fitsContext, selectPassages } from "../retrieval/context.js";
-import type { DocumentIndex, Passage } from "../retrieval/document-index.js";
+import { narrowIndex, type DocumentIndex, type Passage } from "../retrieval/document-index.js";
+import type { Member, Question } from "./question.js";
+import { rewriteQuery } from "./rewrite-query.js";
 
-/** Enough for the model to recognize a Document's language and subject. */
-const OPENING_PASSAGE_COUNT = 5;
-const MAX_OPENING_LENGTH = 300;
-
-/** A Document of a thread's scope. */
-export interface Member {
-    id: string;
-    title: string;
-    language: string | null;
-    index: DocumentIndex;
-}
-
-export interface Question {
-    text: string;
-    history: Turn[];
-    members: Member[];
-}
+/** The characters of whole indexes that one question holds at once. */
+const MAX_HELD_INDEX_SIZE = 4_000_000;
 
 /** What the model is shown of one member. Short labels stand for UUIDs, which cost tokens and get miscopied. */
 export interface Excerpt {
@@ -32,15 +17,14 @@ export interface Excerpt {
     isComplete: boolean;
 }
 
+type UnlabeledExcerpt = Omit<Excerpt, "label">;
+
 /** Chooses what the model reads: the whole scope if it fits, else the passages that a keyword search ranks best. */
 export async function chooseExcerpts(gemini: GeminiClient, question: Question): Promise<Excerpt[]> {
-    const indexes = question.members.map((member) => member.index);
-    const selected = fitsContext(indexes) ? undefined : selectPassages(indexes, await rewriteQuery(gemini, question));
-    return question.members.map((member, memberIndex) => {
-        const passages = member.index.passages.filter((passage) => selected?.has(passage) ?? true);
-        const isComplete = passages.length === member.index.passages.length;
-        return { member, label: `D${memberIndex + 1}`, passages, isComplete };
-    });
+    const { members } = question;
+    const excerpts =
+        (await loadWholeScope(members)) ?? (await searchScope(members, await rewriteQuery(gemini, question)));
+    return excerpts.map((excerpt, memberIndex) => ({ ...excerpt, label: `D${memberIndex + 1}` }));
 }
 
 /** Returns the label by which the model cites a Section of `excerpt`. */
@@ -63,18 +47,33 @@ export function toPromptDocument(excerpt: Excerpt): AnswerInput["documents"][num
     };
 }
 
-/** A failure is not caught: searching on without keywords would report another language's answer as not found. */
-async function rewriteQuery(gemini: GeminiClient, { text, history, members }: Question): Promise<string> {
-    const input: KeywordsInput = {
-        documents: members.map(({ title, language, index }) => ({ title, language, opening: getOpening(index) })),
-        history,
-        question: text,
-    };
-    const { searches } = await gemini.generate({ ...KEYWORDS_PROMPT, input: JSON.stringify(input) });
-    return [text, ...searches.flatMap((search) => search.keywords)].join(" ");
+/** Returns null as soon as the members exceed the context. */
+async function loadWholeScope(members: Member[]): Promise<UnlabeledExcerpt[] | null> {
+    const loaded: { member: Member; index: DocumentIndex }[] = [];
+    for (const member of members) {
+        loaded.push({ member, index: await member.loadIndex() });
+        if (!fitsContext(loaded.map(({ index }) => index))) {
+            return null;
+        }
+    }
+    return loaded.map(({ member, index }) => ({ member, passages: index.passages, isComplete: true }));
 }
 
-function getOpening({ passages }: DocumentIndex): string {
-    const texts = passages.slice(0, OPENING_PASSAGE_COUNT).map((passage) => passage.text);
-    return splitText(texts.join("\n"), MAX_OPENING_LENGTH)[0] ?? "";
+/** Past MAX_HELD_INDEX_SIZE, a member is narrowed to its own best passages before the next one is loaded. */
+async function searchScope(members: Member[], query: string): Promise<UnlabeledExcerpt[]> {
+    const loaded: { member: Member; index: DocumentIndex; passageCount: number }[] = [];
+    let totalSize = 0;
+    for (const member of members) {
+        const wholeIndex = await member.loadIndex();
+        totalSize += wholeIndex.size;
+        const isHeldWhole = totalSize <= MAX_HELD_INDEX_SIZE || fitsContext([wholeIndex]);
+        const index = isHeldWhole ? wholeIndex : await narrowIndex(wholeIndex, selectPassages([wholeIndex], query));
+        loaded.push({ member, index, passageCount: wholeIndex.passages.length });
+    }
+    const indexes = loaded.map(({ index }) => index);
+    const selected = selectPassages(indexes, query);
+    return loaded.map(({ member, index, passageCount }) => {
+        const passages = index.passages.filter((passage) => selected.has(passage));
+        return { member, passages, isComplete: passages.length === passageCount };
+    });
 }

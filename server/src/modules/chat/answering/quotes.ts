@@ -2,8 +2,8 @@ import { MAX_QUOTE_WORD_COUNT } from "../prompts/answer.js";
 import type { Passage } from "../retrieval/document-index.js";
 import { CELL_SEPARATOR } from "../retrieval/passages.js";
 
-/** A letter or digit with its combining marks. Quotes are compared by these alone. */
-const SIGNIFICANT_CHARACTER = /[\p{L}\p{N}]\p{M}*/gu;
+/** A whole number, or a letter with its combining marks. Quotes are compared by these alone. */
+const TOKEN = /(?<number>\p{Nd}+(?:[.,]\p{Nd}+)*)|[\p{L}\p{N}]\p{M}*/gu;
 
 const wordSegmenter = new Intl.Segmenter(undefined, { granularity: "word" });
 
@@ -12,14 +12,12 @@ const wordSegmenter = new Intl.Segmenter(undefined, { granularity: "word" });
  * spelling of it, within one table cell and the word limit, so that the app finds it by an exact search.
  */
 export function findQuote({ section, text }: Pick<Passage, "section" | "text">, quote: string): string | undefined {
-    const trimmedQuote = quote.trim();
-    if (!trimmedQuote.match(SIGNIFICANT_CHARACTER)) {
+    const normalizedMatch = findNormalizedMatch(text, quote);
+    if (normalizedMatch === undefined) {
         return undefined;
     }
-    const match = text.includes(trimmedQuote) ? trimmedQuote : findNormalizedMatch(text, trimmedQuote);
-    if (match === undefined) {
-        return undefined;
-    }
+    // An exact quote keeps the punctuation at its ends, such as a currency sign.
+    const match = text.includes(quote.trim()) ? quote.trim() : normalizedMatch;
     return truncateQuote(section.tableCells ? getLongestCell(match) : match);
 }
 
@@ -35,20 +33,22 @@ export function truncateQuote(quote: string): string {
 }
 
 function findNormalizedMatch(text: string, quote: string): string | undefined {
-    const haystack = normalizeText(text);
-    const needle = normalizeText(quote).text;
-    const offset = haystack.text.indexOf(needle);
-    return offset < 0 ? undefined : text.slice(haystack.starts[offset], haystack.ends[offset + needle.length - 1]);
+    const { text: normalizedText, starts, ends } = normalizeText(text);
+    const normalizedQuote = normalizeText(quote).text;
+    const offset = normalizedQuote === "" ? -1 : normalizedText.indexOf(normalizedQuote);
+    return offset < 0 ? undefined : text.slice(starts[offset], ends[offset + normalizedQuote.length - 1]);
 }
 
 /** Returns the comparable form of `text`, with the range in `text` that each of its code units came from. */
 function normalizeText(text: string): { text: string; starts: number[]; ends: number[] } {
     const normalized = { text: "", starts: [] as number[], ends: [] as number[] };
-    for (const { 0: character, index } of text.matchAll(SIGNIFICANT_CHARACTER)) {
-        normalized.text += character.normalize("NFKD").toUpperCase();
+    for (const { 0: token, groups, index } of text.matchAll(TOKEN)) {
+        const form = token.normalize("NFKD").toUpperCase();
+        // The brackets keep "950" from matching within "1,950".
+        normalized.text += groups?.number ? `<${form.replaceAll(",", ".")}>` : form;
         while (normalized.starts.length < normalized.text.length) {
             normalized.starts.push(index);
-            normalized.ends.push(index + character.length);
+            normalized.ends.push(index + token.length);
         }
     }
     return normalized;

@@ -1,6 +1,6 @@
 import type { Section } from "../../documents/schemas.js";
 import type { ModelAnswer } from "../prompts/answer.js";
-import type { Answer, Citation } from "../schemas.js";
+import type { Answer, Citation, Statement } from "../schemas.js";
 import { getClauseNumber } from "./clause-number.js";
 import { type Excerpt, getSectionLabel } from "./excerpts.js";
 import { findQuote, truncateQuote } from "./quotes.js";
@@ -8,10 +8,10 @@ import { findQuote, truncateQuote } from "./quotes.js";
 /** The not-found sentence is the only uncited text that is shown, so it has no room for an answer. */
 const MAX_NOT_FOUND_LENGTH = 300;
 
-export interface Verdict {
+export interface Verification {
     /** Absent if the model's answer must not be shown. */
     answer?: Answer;
-    /** What to tell the model when asking again. Empty if the answer is flawless. */
+    /** What to tell the model when asking again. Empty if the answer passed every check. */
     corrections: string[];
 }
 
@@ -21,7 +21,7 @@ interface Source {
 }
 
 /** Checks the model's answer against the excerpts that it was sent, and resolves its citations. */
-export function verifyAnswer(modelAnswer: ModelAnswer, excerpts: Excerpt[]): Verdict {
+export async function verifyAnswer(modelAnswer: ModelAnswer, excerpts: Excerpt[]): Promise<Verification> {
     const sourceByLabel = new Map(
         excerpts.flatMap((excerpt) =>
             excerpt.passages.map(({ section }) => [getSectionLabel(excerpt, section), { excerpt, section }] as const),
@@ -33,21 +33,22 @@ export function verifyAnswer(modelAnswer: ModelAnswer, excerpts: Excerpt[]): Ver
     }
 
     const corrections: string[] = [];
-    const statements = modelAnswer.statements.map((statement) => {
+    const statements: Statement[] = [];
+    for (const statement of modelAnswer.statements) {
         const citationByLabel = new Map<string, Citation>();
         for (const { sectionId, quote } of statement.citations) {
             const source = sourceByLabel.get(sectionId);
             if (!source || citationByLabel.has(sectionId)) {
                 continue;
             }
-            const citation = createCitation(source, quote ?? "");
+            const citation = await createCitation(source, quote ?? "");
             citationByLabel.set(sectionId, citation);
             if (quote !== undefined && !citation.isVerified) {
                 corrections.push(`The quote ${JSON.stringify(citation.quote)} is not in section ${sectionId}.`);
             }
         }
-        return { text: statement.text.trim(), citations: [...citationByLabel.values()] };
-    });
+        statements.push({ text: statement.text.trim(), citations: [...citationByLabel.values()] });
+    }
     return { answer: createAnswer(modelAnswer, statements, excerpts), corrections };
 }
 
@@ -57,8 +58,8 @@ function findViolations({ statements, notFoundText }: ModelAnswer, sourceByLabel
         return isSentence ? [] : ['With no statements, "notFoundText" must be one short sentence.'];
     }
     return statements.flatMap(({ text, citations }, index) => {
-        if (text.trim() === "" || citations.length === 0) {
-            return [`Statement ${index + 1} lacked its text or a citation.`];
+        if (text.trim() === "") {
+            return [`Statement ${index + 1} had no text.`];
         }
         return citations
             .filter(({ sectionId }) => !sourceByLabel.has(sectionId))
@@ -66,7 +67,7 @@ function findViolations({ statements, notFoundText }: ModelAnswer, sourceByLabel
     });
 }
 
-function createCitation({ excerpt, section }: Source, quote: string): Citation {
+async function createCitation({ excerpt, section }: Source, quote: string): Promise<Citation> {
     const passages = excerpt.passages.filter((passage) => passage.section === section);
     const foundQuote = passages.map((passage) => findQuote(passage, quote)).find(Boolean);
     return {
@@ -75,12 +76,12 @@ function createCitation({ excerpt, section }: Source, quote: string): Citation {
         sectionOrder: section.order,
         quote: foundQuote ?? truncateQuote(quote),
         isVerified: foundQuote !== undefined,
-        marker: getClauseNumber(excerpt.member.index.sections, section),
+        marker: getClauseNumber(await excerpt.member.loadSections(), section),
         page: section.page,
     };
 }
 
-function createAnswer(modelAnswer: ModelAnswer, statements: Answer["statements"], excerpts: Excerpt[]): Answer {
+function createAnswer(modelAnswer: ModelAnswer, statements: Statement[], excerpts: Excerpt[]): Answer {
     const isNotFound = statements.length === 0;
     const citedIds = new Set(statements.flatMap(({ citations }) => citations.map((citation) => citation.documentId)));
     const isSilent = ({ member, label, isComplete }: Excerpt): boolean =>

@@ -14,6 +14,8 @@ that appears in them.
 - Give the direct answer first, then the conditions and exceptions that change it. Copy numbers, dates and names exactly.
 - Make each statement one or two sentences that carry one fact, and cite the section or sections that prove it. A
   "sectionId" must be the "id" of a section of the input. Do not mention these IDs in a statement's text.
+- Every statement has a citation. If the sections answer only part of the question, end the last statement by saying
+  which part was not found.
 - With several documents, name the document that each statement is about by its title, and point out where they differ.
 - List in "documentIdsWithoutAnswer" every document whose sections hold nothing on the question.
 - A document with "isComplete": false was cut down to the passages that a search found. Never claim that such a document
@@ -43,7 +45,7 @@ export const ANSWER_PROMPT: AnswerPrompt = {
   copied exactly, in the section's own language, with no ellipsis. In a table, quote from one cell.`,
     schema: z
         .object({
-            statements: z.array(z.object({ text: z.string(), citations: z.array(quotedCitationSchema) })),
+            statements: z.array(z.object({ text: z.string(), citations: z.array(quotedCitationSchema).min(1) })),
             ...answerShape,
         })
         .meta({ title: "Answer" }),
@@ -55,7 +57,7 @@ export const ANSWER_WITHOUT_QUOTES_PROMPT: AnswerPrompt = {
 - Use your own words throughout. Copy no phrase from the sections.`,
     schema: z
         .object({
-            statements: z.array(z.object({ text: z.string(), citations: z.array(sectionCitationSchema) })),
+            statements: z.array(z.object({ text: z.string(), citations: z.array(sectionCitationSchema).min(1) })),
             ...answerShape,
         })
         .meta({ title: "AnswerWithoutQuotes" }),

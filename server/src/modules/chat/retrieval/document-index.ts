@@ -29,6 +29,7 @@ export interface Passage {
 
 /** The search index of one Document. It holds no statistics of a scope, so every scope can share it. */
 export interface DocumentIndex {
+    /** All of the Document's Sections, or in a narrowed index those of its passages. */
     sections: readonly Section[];
     passages: Passage[];
     postings: PostingsTable;
@@ -40,8 +41,24 @@ export interface DocumentIndex {
 }
 
 /** Builds the search index of a Document's Sections, markers included. */
-export async function buildDocumentIndex(sections: readonly Section[]): Promise<DocumentIndex> {
-    const passages = createPassages(sections);
+export function buildDocumentIndex(sections: readonly Section[]): Promise<DocumentIndex> {
+    return indexPassages(sections, createPassages(sections));
+}
+
+/** Builds an index of the `selected` passages alone, which keeps no reference to the rest of `index`. */
+export function narrowIndex(index: DocumentIndex, selected: Set<Passage>): Promise<DocumentIndex> {
+    const entries = [...index.passages.entries()].filter(([, passage]) => selected.has(passage));
+    const newIndexByOld = new Map<number | undefined, number>(
+        entries.map(([oldIndex], newIndex) => [oldIndex, newIndex]),
+    );
+    const passages = entries.map(([, passage]) => ({
+        ...passage,
+        headingIndex: newIndexByOld.get(passage.headingIndex),
+    }));
+    return indexPassages([...new Set(passages.map(({ section }) => section))], passages);
+}
+
+async function indexPassages(sections: readonly Section[], passages: Passage[]): Promise<DocumentIndex> {
     const builder = new PostingsBuilder();
     const termCounts: number[] = [];
     let sliceSize = 0;

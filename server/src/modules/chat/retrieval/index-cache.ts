@@ -1,6 +1,8 @@
 import { LRUCache } from "lru-cache";
+import pLimit from "p-limit";
 import type { Document } from "../../documents/model.js";
 import { assertHasSections } from "../../documents/ownership.js";
+import type { Section } from "../../documents/schemas.js";
 import { loadSections } from "../../documents/sections.js";
 import { buildDocumentIndex, type DocumentIndex } from "./document-index.js";
 
@@ -12,6 +14,10 @@ const BYTES_PER_CHARACTER = 2;
 const BYTES_PER_TERM = 80;
 const BYTES_PER_PASSAGE = 300;
 
+/** Building an index takes several times the memory that the finished index does. */
+const MAX_CONCURRENT_BUILDS = 2;
+const limitBuilds = pLimit(MAX_CONCURRENT_BUILDS);
+
 /** Keyed by the hash of the Sections, so an entry cannot be stale. */
 const indexCache = new LRUCache<string, DocumentIndex, Document>({
     maxSize: CACHE_SIZE_BYTES,
@@ -20,7 +26,8 @@ const indexCache = new LRUCache<string, DocumentIndex, Document>({
     ttlAutopurge: true,
     updateAgeOnGet: true,
     // Concurrent questions share one build, which finishes even if its entry is evicted meanwhile.
-    fetchMethod: async (_hash, _staleIndex, { context }) => buildDocumentIndex(await loadSections(context)),
+    fetchMethod: (_hash, _staleIndex, { context }) =>
+        limitBuilds(async () => buildDocumentIndex(await loadSections(context))),
     ignoreFetchAbort: true,
 });
 
@@ -28,6 +35,12 @@ const indexCache = new LRUCache<string, DocumentIndex, Document>({
 export function loadDocumentIndex(document: Document): Promise<DocumentIndex> {
     assertHasSections(document);
     return indexCache.forceFetch(document.sectionsHash, { context: document });
+}
+
+/** Returns a Document's Sections, from its cached index if there is one. */
+export async function loadIndexedSections(document: Document): Promise<readonly Section[]> {
+    assertHasSections(document);
+    return indexCache.peek(document.sectionsHash)?.sections ?? loadSections(document);
 }
 
 /** Estimates the memory that an index retains, its Sections included. */

@@ -1,5 +1,5 @@
+import { splitText } from "../../../split-text.js";
 import type { Section } from "../../documents/schemas.js";
-import { splitText } from "../../translation/split-text.js";
 
 /** Long enough for a clause with its conditions and exceptions. */
 const MAX_PASSAGE_LENGTH = 4_000;
