@@ -11,7 +11,7 @@ export interface ResponderContext {
 }
 
 /** Returns the model's output for one kind of request, as a value that the server serializes. */
-export type Responder = (context: ResponderContext) => unknown;
+type Responder = (context: ResponderContext) => unknown;
 
 /** Responders by the `title` of the request's response schema. */
 export type Responders = Record<string, Responder>;

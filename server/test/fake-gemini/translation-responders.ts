@@ -9,7 +9,7 @@ export const translationResponders: Responders = { Glossary: respondToGlossary, 
 
 function respondToGlossary(context: ResponderContext): GlossaryOutput {
     const { excerpts } = JSON.parse(context.input) as GlossaryInput;
-    return { terms: reportsTerms(context) ? chooseRenderings(findTerms(excerpts), context) : [] };
+    return { terms: shouldReportTerms(context) ? chooseRenderings(findTerms(excerpts), context) : [] };
 }
 
 function respondToTranslation(context: ResponderContext): TranslationOutput {
@@ -21,7 +21,7 @@ function respondToTranslation(context: ResponderContext): TranslationOutput {
         foundTerms.filter((term) => !glossary.some((entry) => entry.term.toLowerCase() === term)),
         context,
     );
-    const translate = (text: string, entries = [...glossary, ...newTerms]): string =>
+    const translateText = (text: string, entries = [...glossary, ...newTerms]): string =>
         `[${targetLanguage}] ${renderTerms(text, entries)}`;
 
     // As with a real model, a shift displaces all of the following segments.
@@ -35,17 +35,17 @@ function respondToTranslation(context: ResponderContext): TranslationOutput {
         }
         const text =
             fault === "ignore_glossary"
-                ? translate(
+                ? translateText(
                       shiftedText,
                       glossary.map(({ term }) => ({ term, rendering: inventRendering(random) })),
                   )
-                : applySegmentFault(fault, sourceText, translate(shiftedText));
+                : applySegmentFault(fault, sourceText, translateText(shiftedText));
         return [{ id, isUnchanged: false, text }];
     });
-    return { segments: translatedSegments, newTerms: reportsTerms(context) ? newTerms : [] };
+    return { segments: translatedSegments, newTerms: shouldReportTerms(context) ? newTerms : [] };
 }
 
-function reportsTerms({ behavior, counts }: ResponderContext): boolean {
+function shouldReportTerms({ behavior, counts }: ResponderContext): boolean {
     return counts.callCount > behavior.reportTermsAfterCalls;
 }
 

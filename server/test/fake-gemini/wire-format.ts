@@ -2,13 +2,33 @@ import type { ServerResponse } from "node:http";
 import { z } from "zod";
 import type { Failure, ResolvedBehavior } from "./behavior.js";
 
+/** Gemini silently ignores the keywords that it does not support, such as `const` and `minLength`. The fake refuses. */
+const jsonSchemaSchema = z.strictObject({
+    type: z.string(),
+    title: z.string().optional(),
+    description: z.string().optional(),
+    enum: z.array(z.union([z.string(), z.number()])).optional(),
+    required: z.array(z.string()).optional(),
+    minItems: z.int().optional(),
+    maxItems: z.int().optional(),
+    get items() {
+        return jsonSchemaSchema.optional();
+    },
+    get properties() {
+        return z.record(z.string(), jsonSchemaSchema).optional();
+    },
+});
+
 /** The part of an Interactions request that the fake reads. It refuses a request that would be stored. */
 export const interactionRequestSchema = z.object({
     model: z.string(),
     input: z.string(),
     system_instruction: z.string(),
     store: z.literal(false),
-    response_format: z.object({ mime_type: z.literal("application/json"), schema: z.object({ title: z.string() }) }),
+    response_format: z.object({
+        mime_type: z.literal("application/json"),
+        schema: jsonSchemaSchema.required({ title: true }),
+    }),
     generation_config: z.object({ thinking_level: z.string() }),
 });
 

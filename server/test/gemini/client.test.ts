@@ -1,5 +1,3 @@
-import { setFlagsFromString } from "node:v8";
-import { runInNewContext } from "node:vm";
 import { afterAll, expect, it } from "vitest";
 import { z } from "zod";
 import { loadGeminiConfig, type GeminiConfig } from "../../src/config.js";
@@ -7,6 +5,7 @@ import { createGeminiClient } from "../../src/gemini/client.js";
 import { convertInteractionStatus, convertSdkError } from "../../src/gemini/failures.js";
 import { buildGlossaryRequest } from "../../src/modules/translation/prompts/glossary.js";
 import { startFakeGemini, type FakeGeminiBehavior } from "../fake-gemini/index.js";
+import { collectGarbage } from "../support/garbage-collection.js";
 
 const gemini = await startFakeGemini();
 afterAll(() => gemini.close());
@@ -15,17 +14,17 @@ const CONFIG = loadGeminiConfig({ GEMINI_API_KEY: "key", GEMINI_BASE_URL: gemini
 const REQUEST = buildGlossaryRequest({ sourceLanguage: "en", targetLanguage: "de", excerpts: ["A lease agreement."] });
 const OUTPUT = { terms: [{ term: "lease agreement", rendering: "lease agreement" }] };
 
-function generate(behavior: FakeGeminiBehavior, config: Partial<GeminiConfig> = {}, signal?: AbortSignal) {
+function requestGlossary(behavior: FakeGeminiBehavior, config: Partial<GeminiConfig> = {}, signal?: AbortSignal) {
     gemini.setBehavior(behavior);
     return createGeminiClient({ ...CONFIG, ...config }).generate({ ...REQUEST, signal });
 }
 
 it("returns the parsed output", async () => {
-    expect(await generate({})).toEqual(OUTPUT);
+    expect(await requestGlossary({})).toEqual(OUTPUT);
 });
 
 it.each(["fail", "rate_limit", "disconnect"] as const)("retries after %s", async (failure) => {
-    expect(await generate({ failures: [failure], maxFailureCount: 3 })).toEqual(OUTPUT);
+    expect(await requestGlossary({ failures: [failure], maxFailureCount: 3 })).toEqual(OUTPUT);
 });
 
 it.each([
@@ -35,14 +34,14 @@ it.each([
     ["refuse", "blocked", 1],
     ["garbage", "invalid_response", 1],
     ["truncate", "invalid_response", 1],
-] as const)("rejects a lasting %s as %s after %i requests", async (failure, code, requestCount) => {
-    await expect(generate({ failures: [failure] })).rejects.toMatchObject({ code });
+] as const)("rejects a persistent %s as %s after %i requests", async (failure, code, requestCount) => {
+    await expect(requestGlossary({ failures: [failure] })).rejects.toMatchObject({ code });
 
     expect(gemini.requests).toHaveLength(requestCount);
 });
 
 it("gives up at once when Retry-After exceeds the timeout", async () => {
-    const promise = generate({ failures: ["rate_limit"], maxFailureCount: 1, retryAfterSeconds: 3600 });
+    const promise = requestGlossary({ failures: ["rate_limit"], maxFailureCount: 1, retryAfterSeconds: 3600 });
 
     await expect(promise).rejects.toMatchObject({ code: "ai_unavailable", retryAfterMs: 3_600_000 });
 });
@@ -50,7 +49,7 @@ it("gives up at once when Retry-After exceeds the timeout", async () => {
 it("does not retry before Retry-After has passed", async () => {
     const behavior: FakeGeminiBehavior = { failures: ["rate_limit"], maxFailureCount: 1, retryAfterSeconds: 60 };
 
-    await expect(generate(behavior, {}, AbortSignal.timeout(300))).rejects.toMatchObject({ code: "cancelled" });
+    await expect(requestGlossary(behavior, {}, AbortSignal.timeout(300))).rejects.toMatchObject({ code: "cancelled" });
 });
 
 it("rejects output that does not satisfy the schema", async () => {
@@ -63,15 +62,14 @@ it("rejects output that does not satisfy the schema", async () => {
 });
 
 it("times out a request that is never answered", async () => {
-    await expect(generate({ failures: ["hang"] }, { timeoutMs: 50 })).rejects.toMatchObject({ code: "timeout" });
+    await expect(requestGlossary({ failures: ["hang"] }, { timeoutMs: 50 })).rejects.toMatchObject({ code: "timeout" });
 });
 
 it("aborts a stalled request after a garbage collection", async () => {
     const controller = new AbortController();
-    const promise = generate({ failures: ["hang"] }, {}, controller.signal);
+    const promise = requestGlossary({ failures: ["hang"] }, {}, controller.signal);
     await expect.poll(() => gemini.requests.length).toBe(1);
-    setFlagsFromString("--expose-gc");
-    runInNewContext("gc()");
+    collectGarbage();
 
     controller.abort();
 
@@ -86,6 +84,6 @@ it("keeps Gemini's error message, which can quote a document, out of its own", (
     expect(message).toBe("Gemini returned HTTP 400 with error code invalid_request");
 });
 
-it("treats a failed interaction with a block code as blocked", () => {
-    expect(convertInteractionStatus("failed", ["recitation"]).code).toBe("blocked");
+it.each(["recitation", "https://errors.example/SAFETY"])("treats a failed interaction with %s as blocked", (code) => {
+    expect(convertInteractionStatus("failed", [code]).code).toBe("blocked");
 });

@@ -6,6 +6,7 @@ import type { ResultChanges, ResultResponse } from "../../src/modules/results/sc
 import type { TranslationInput } from "../../src/modules/translation/prompts/translation.js";
 import { startFakeGemini } from "../fake-gemini/index.js";
 import { createDocument, createUser, type TestUser } from "../support/factories.js";
+import { createScenarios } from "../support/scenarios.js";
 import { startTestServer } from "../support/test-server.js";
 
 /** A Result that a test has started, with its owner and source. */
@@ -74,8 +75,7 @@ export async function startResultHarness(env: Environment = {}) {
             waitUntilFinished(await startResult("translate", sections, body)),
         sendAction: ({ id, user }: StartedResult, action: "retry" | "stop") =>
             server.request(user, "POST", `/results/${id}/${action}`),
-        getQuotaUsed: async (user: TestUser) =>
-            (await server.request(user, "GET", "/me")).json<{ quota: { used: number } }>().quota.used,
+        getUsedQuota: createScenarios(server).getUsedQuota,
         /** The segments of the translation requests that the fake has received since its behavior was last set. */
         listRequestedTexts: () =>
             gemini.requests

@@ -1,12 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
+import { lockUser } from "../../src/modules/account/service.js";
 import type { ResultResponse } from "../../src/modules/results/schemas.js";
 import { buildSections, createDocument, createUser, type TestUser } from "../support/factories.js";
 import { buildChunkSections } from "../translation/contract.js";
 import { startResultHarness } from "./harness.js";
 
 const harness = await startResultHarness();
-const { server, gemini, startTranslation, waitUntilFinished, sendAction, getChanges, getQuotaUsed } = harness;
+const { server, gemini, startTranslation, waitUntilFinished, sendAction, getChanges, getUsedQuota } = harness;
 
 const SECTIONS = buildSections(["The rent is due."]);
 
@@ -17,6 +18,11 @@ function postTranslation(user: TestUser, documentId: string, body: object = {}) 
 
 async function listResults(user: TestUser) {
     return (await server.request(user, "GET", "/results")).json<{ results: ResultResponse[] }>().results;
+}
+
+async function countLockWaits() {
+    const sql = "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+    return (await server.context.database.query(sql, { type: "SELECT" })).length;
 }
 
 describe("POST /documents/:id/translate", () => {
@@ -51,7 +57,7 @@ describe("POST /documents/:id/translate", () => {
 
         await postTranslation(user, documentId, { targetLanguage: "fr" });
 
-        expect(await getQuotaUsed(user)).toBe(1);
+        expect(await getUsedQuota(user)).toBe(1);
     });
 
     it("creates no Result when the quota is spent", async () => {
@@ -72,7 +78,7 @@ describe("POST /documents/:id/translate", () => {
         const response = await postTranslation(user, (await createDocument(user)).id);
 
         expect(response.json()).toMatchObject({ code: "too_many_results" });
-        expect(await getQuotaUsed(user)).toBe(1);
+        expect(await getUsedQuota(user)).toBe(1);
     });
 
     it("refuses an ID that belongs to another Document", async () => {
@@ -100,11 +106,21 @@ describe("POST /documents/:id/translate", () => {
         expect(response.statusCode).toBe(400);
     });
 
-    it("ignores a detected language that is not a valid tag", async () => {
+    it("counts the Sections that were uploaded while the request waited", async () => {
         const user = await createUser();
-        const document = await createDocument(user, { detectedLanguage: "en-a" });
+        const { id: documentId } = await createDocument(user);
+        const sections = buildSections(["First.", "Second."]);
+        const transaction = await server.context.database.transaction();
+        await lockUser(user.id, transaction);
+        const upload = server.request(user, "PUT", `/documents/${documentId}/sections`, { sections }).then();
+        await expect.poll(countLockWaits).toBe(1);
+        const translation = postTranslation(user, documentId).then();
+        await expect.poll(countLockWaits).toBe(2);
 
-        expect((await postTranslation(user, document.id)).json()).toMatchObject({ sourceLanguage: null });
+        await transaction.commit();
+        await upload;
+
+        expect((await translation).json()).toMatchObject({ totalCount: 2 });
     });
 });
 

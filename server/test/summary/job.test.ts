@@ -1,10 +1,11 @@
 import { describe, expect, it } from "vitest";
 import type { Section } from "../../src/modules/documents/schemas.js";
+import type { FakeGeminiBehavior } from "../fake-gemini/index.js";
 import { startResultHarness } from "../results/harness.js";
 import { buildSections } from "../support/factories.js";
 import { buildContract } from "../translation/contract.js";
 
-const { gemini, startSummary, waitUntilFinished, sendAction, getQuotaUsed } = await startResultHarness();
+const { gemini, startSummary, waitUntilFinished, sendAction, getUsedQuota } = await startResultHarness();
 
 async function summarize(sections: Section[], body: object = {}) {
     return waitUntilFinished(await startSummary(sections, body));
@@ -107,6 +108,54 @@ describe("a long document", () => {
 
         await sendAction(started, "retry");
 
-        expect(await getQuotaUsed(started.user)).toBe(1);
+        expect(await getUsedQuota(started.user)).toBe(1);
+    });
+});
+
+describe("text that Gemini blocks", () => {
+    const BLOCK_PAGE_7: FakeGeminiBehavior = { failures: ["refuse"], failOnText: "Finding 7 " };
+
+    it.each([16, 500])("leaves the rest of %i pages summarized", async (pageCount) => {
+        gemini.setBehavior(BLOCK_PAGE_7);
+
+        const { sections } = await summarize(buildBook(pageCount));
+
+        expect(sections.at(-1)).toMatchObject({ kind: "list", page: pageCount });
+    });
+
+    it.each([
+        [16, ["7"]],
+        [32, ["7–8"]],
+    ])("is named, in %i pages, as pages %j on the overview", async (pageCount, values) => {
+        gemini.setBehavior(BLOCK_PAGE_7);
+
+        const { sections } = await summarize(buildBook(pageCount));
+
+        expect(sections[0]?.warnings).toEqual([{ code: "blocked", values }]);
+    });
+
+    it("gets no warning if a later request for it passes", async () => {
+        gemini.setBehavior({ failures: ["refuse"], maxFailureCount: 2 });
+
+        const { sections } = await summarize(buildBook(1));
+
+        expect(sections[0]?.warnings).toEqual([]);
+    });
+
+    it("fails the summary if it is the whole document", async () => {
+        gemini.setBehavior({ failures: ["refuse"] });
+
+        expect((await summarize(buildBook(16))).result).toMatchObject({ status: "failed", errorCode: "blocked" });
+    });
+
+    it("is requested again on Retry after every part was blocked", async () => {
+        gemini.setBehavior({ failures: ["refuse"] });
+        const started = await startSummary(buildBook(250));
+        await waitUntilFinished(started);
+        gemini.setBehavior({});
+
+        await sendAction(started, "retry");
+
+        expect((await waitUntilFinished(started)).sections[0]?.warnings).toEqual([]);
     });
 });

@@ -26,3 +26,9 @@ it("sends markers and table cells as text", () => {
 
     expect(passages?.map(({ text }) => text)).toEqual(["4.2 Rent", "Item | Amount\nRent | 900"]);
 });
+
+it("bounds the passages of a part, whose IDs outweigh very short texts", () => {
+    const parts = planParts(buildSections(Array<string>(100_000).fill("word")));
+
+    expect(Math.max(...parts.map(({ length }) => length))).toBeLessThanOrEqual(20_000);
+});

@@ -48,7 +48,7 @@ const behaviorArbitrary = fc.record({
     driftTerms: fc.boolean(),
 });
 
-function expectSoundTranslation(source: Section[], { sections, glossary }: ResultChanges): void {
+function expectTranslatedOrMarked(source: Section[], { sections, glossary }: ResultChanges): void {
     expect(sections).toHaveLength(source.length);
     for (const [index, { text, tableCells, warnings, revision, ...structure }] of sections.entries()) {
         const expected = getExpectedSection(source[index]!);
@@ -83,7 +83,7 @@ it("keeps the structure, and translates or marks every Section, under any mix of
                 changes = await waitUntilFinished(started);
             }
 
-            expectSoundTranslation(started.sections, changes);
+            expectTranslatedOrMarked(started.sections, changes);
         }),
         { seed: SEED, numRuns: RUN_COUNT, endOnFailure: true },
     );

@@ -125,7 +125,7 @@ describe("PUT /results/:id/glossary", () => {
 
         await editGlossary(started, EDIT);
 
-        expect(await harness.getQuotaUsed(started.user)).toBe(1);
+        expect(await harness.getUsedQuota(started.user)).toBe(1);
     });
 
     it("changes nothing when the same edit is repeated", async () => {

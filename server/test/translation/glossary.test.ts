@@ -52,8 +52,9 @@ describe("countTerms", () => {
         ["a defined term", "during the Term", ["Term"]],
         ["no defined term in lower case", "a technical term", []],
         ["a Latin term inside Chinese", "使用API进行", ["API"]],
+        ["no acronym in a capitalized word", "It is due.", []],
     ])("finds %s", (_case, text, expected) => {
-        const counts = countTerms(text, buildGlossary("lease", "lease agreement", "Term", "API"));
+        const counts = countTerms(text, buildGlossary("lease", "lease agreement", "Term", "API", "IT"));
 
         expect([...counts.keys()].map(({ term }) => term)).toEqual(expected);
     });
@@ -67,6 +68,9 @@ describe("createTermPattern", () => {
         ["lease agreement", "they agreed on the lease", false],
         ["rent", "the current year", false],
         ["IT", "an item", false],
+        ["API 接口", "使用API接口", true],
+        ["long term lease", "a long-term lease", true],
+        ["aaaa aaaa", "aaaaaaaa", false],
     ])("for %s in %s gives %s", (term, text, expected) => {
         expect(createTermPattern(term).test(text)).toBe(expected);
     });

@@ -35,6 +35,14 @@ it.each([
     ["a completed range of years", "1990–95", "de", "1990 bis 1995"],
     ["a superscript unit", "40 m2", "de", "40 m²"],
     ["spaces in a list", "see 13,14,15", "de", "siehe 13, 14, 15"],
+    ["a typographic minus sign", "at -15 °C", "de", "bei −15 °C"],
+    ["a minus sign before a currency", "a balance of -$250", "fr", "un solde de -250 $"],
+    ["a trailing minus sign", "at -15 °C", "ar", "عند 15- درجة"],
+    ["an accounting minus sign", "a change of -250", "ja", "増減は△250"],
+    ["a number with both signs, reordered", "from 15 to -15", "de", "bis -15 ab 15"],
+    ["a range in words", "pages 15-30 and 40 -50", "de", "Seiten 15 bis 30 und 40 bis 50"],
+    ["a range of percentages in words", "by 15%-30%", "de", "um 15 bis 30 %"],
+    ["a dropped hyphen", "type B-52", "de", "Typ B52"],
 ] as const)("accepts %s", (_format, sourceText, targetLanguage, translatedText) => {
     expect(findChangedNumbers(sourceText, translatedText, { sourceLanguage: "en", targetLanguage })).toEqual([]);
 });
@@ -57,6 +65,10 @@ it.each([
     ],
     ["a false friend of a scale word", "3 billion", "3 Billionen", ["3"]],
     ["a wrong scale", "1.5 million", "15.000.000", ["1.5"]],
+    ["a lost minus sign", "at -15 °C", "bei 15 °C", ["-15"]],
+    ["a lost minus sign of a small number", "a change of −3", "eine Änderung von 3", ["−3"]],
+    ["a lost minus sign before a currency", "a balance of -$1,250.50", "ein Saldo von 1.250,50 $", ["-$1,250.50"]],
+    ["one of two minus signs lost", "(-0.5, -0.5)", "(-0,5; 0,5)", ["-0.5"]],
 ])("reports %s", (_change, sourceText, translatedText, expected) => {
     const languages = { sourceLanguage: "en", targetLanguage: "de" } as const;
 

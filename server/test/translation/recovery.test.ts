@@ -51,7 +51,7 @@ describe("acceptance check 11", () => {
         await sendAction(started, "retry");
         await waitUntilFinished(started);
 
-        expect(await harness.getQuotaUsed(started.user)).toBe(1);
+        expect(await harness.getUsedQuota(started.user)).toBe(1);
     });
 
     it("does not repeat a committed chunk on Retry", async () => {
@@ -71,7 +71,7 @@ describe("failures of the service", () => {
         ["payment_required", "ai_unavailable"],
         ["garbage", "invalid_response"],
         ["refuse", "blocked"],
-    ] as const)("fails the Result on a lasting %s with %s", async (failure, errorCode) => {
+    ] as const)("fails the Result on a persistent %s with %s", async (failure, errorCode) => {
         gemini.setBehavior({ failures: [failure] });
 
         const { result } = await translate(buildChunkSections(2));
@@ -79,7 +79,7 @@ describe("failures of the service", () => {
         expect(result).toMatchObject({ status: "failed", errorCode });
     });
 
-    it.each(["fail", "rate_limit", "garbage", "truncate"] as const)("recovers from a passing %s", async (failure) => {
+    it.each(["fail", "rate_limit", "garbage", "truncate"] as const)("recovers from a transient %s", async (failure) => {
         gemini.setBehavior({ failures: [failure], maxFailureCount: 1 });
         const source = buildSections(["The rent is due."]);
 
@@ -119,6 +119,19 @@ describe("daily character budget", () => {
         const { result } = await translate(buildChunkSections(8), { keepTermsConsistent: false });
 
         expect(result).toMatchObject({ status: "failed", errorCode: "daily_limit_reached", completedCount: 2 });
+    });
+
+    it("still starts the glossary when it is resumed the next day", async () => {
+        server.context.config.limits.dailyCharacters.free = 1000;
+        const started = await startTranslation(buildChunkSections(2));
+        await waitUntilFinished(started);
+        await server.context.database.query("UPDATE usage_counters SET expires_at = now()");
+        server.context.config.limits.dailyCharacters.free = 1_000_000;
+
+        await sendAction(started, "retry");
+        await waitUntilFinished(started);
+
+        expect(gemini.requests[0]?.task).toBe("Glossary");
     });
 
     it("refuses Retry on the same day", async () => {

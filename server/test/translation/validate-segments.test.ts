@@ -65,6 +65,17 @@ describe("unchanged text", () => {
         ]);
     });
 
+    it("is not mistaken for the gap that a shift leaves", () => {
+        const outputs = [
+            { sourceText: "Signed by him", translatedText: "Von Miller unterschrieben", isUnchanged: false },
+            { sourceText: "John Miller", translatedText: "", isUnchanged: true },
+        ];
+
+        const segments = validateSegments(outputs, { sourceLanguage: "en", targetLanguage: "de" });
+
+        expect(segments.flatMap(({ warnings }) => warnings)).toEqual([]);
+    });
+
     it("refuses foreign prose even if the model declares it unchanged", () => {
         expect(listCodes(ENGLISH, "", true)).toEqual(["untranslated"]);
     });

@@ -1,8 +1,8 @@
 import type { AppContext } from "../../context.js";
 import type { App } from "../../module.js";
-import { idParamsSchema, noContentSchema } from "../../schemas.js";
+import { idParamsSchema, noContentSchema, revisionQuerySchema } from "../../schemas.js";
 import { limitAiRequests } from "../limits/ai-limits.js";
-import { resultChangesQuerySchema, resultChangesSchema, resultListSchema, resultSchema } from "./schemas.js";
+import { resultChangesSchema, resultListSchema, resultSchema } from "./schemas.js";
 import { deleteResult, getResultChanges, listResults, retryResult, stopResult } from "./service.js";
 
 /** Registers the routes that translations and summaries share. */
@@ -20,7 +20,7 @@ export function registerResultRoutes(app: App, context: AppContext): void {
                 operationId: "getResultChanges",
                 summary: "Get a Result with the content that changed after a revision",
                 params: idParamsSchema,
-                querystring: resultChangesQuerySchema,
+                querystring: revisionQuerySchema,
                 response: { 200: resultChangesSchema },
             },
         },

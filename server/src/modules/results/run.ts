@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { literal, type InferAttributes, type Transaction } from "sequelize";
 import type { AppContext } from "../../context.js";
-import { AiError, type AiErrorCode } from "../../gemini/ai-error.js";
+import { AiError } from "../../gemini/ai-error.js";
 import type { GeminiClient } from "../../gemini/client.js";
+import { classifyJobError } from "../../gemini/job-failure.js";
 import { createUserGeminiClient } from "../../gemini/user-client.js";
 import { runWithCancellation } from "../../plugins/cancellation.js";
 import type { JobExecution } from "../../plugins/queue.js";
@@ -45,7 +46,11 @@ export async function runResult(
             await work({ context, result, sections, gemini: createUserGeminiClient(context, result.userId, signal) });
         });
     } catch (error) {
-        await handleRunError(context, result, execution, error);
+        if (await isRevoked(result)) {
+            return;
+        }
+        const errorCode = classifyJobError(error, execution, context.logger.child({ resultId }), "Result failed");
+        await updateResult({ status: "failed", errorCode, runId: null }, { id: resultId, runId: result.runId });
     }
 }
 
@@ -73,23 +78,4 @@ async function updateResult(
 
 async function isRevoked({ id, runId }: Result): Promise<boolean> {
     return (await Result.count({ where: { id, runId } })) === 0;
-}
-
-/** Fails the Result for an AI failure. Any other error goes back to the queue while the job has attempts left. */
-async function handleRunError(
-    { logger }: AppContext,
-    result: Result,
-    { signal, isLastAttempt }: JobExecution,
-    error: unknown,
-): Promise<void> {
-    if (await isRevoked(result)) {
-        return;
-    }
-    const isAiFailure = error instanceof AiError;
-    if (signal.aborted || (!isAiFailure && !isLastAttempt)) {
-        throw error;
-    }
-    const errorCode: AiErrorCode = isAiFailure ? error.code : "internal_error";
-    logger[isAiFailure ? "warn" : "error"]({ err: error, resultId: result.id, errorCode }, "Result failed");
-    await updateResult({ status: "failed", errorCode, runId: null }, { id: result.id, runId: result.runId });
 }

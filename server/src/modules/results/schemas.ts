@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { aiErrorCodeSchema } from "../../gemini/ai-error.js";
 import { languageCodeSchema } from "../../languages.js";
-import { MAX_INTEGER, timestampSchema } from "../../schemas.js";
+import { timestampSchema } from "../../schemas.js";
 import { sectionKindSchema } from "../documents/schemas.js";
 
 export const summaryLengthSchema = z.enum(["short", "standard", "detailed"]).meta({ id: "SummaryLength" });
@@ -26,7 +26,7 @@ export const resultSchema = z
     .meta({ id: "Result" });
 export type ResultResponse = z.infer<typeof resultSchema>;
 
-export const sectionWarningSchema = z
+const sectionWarningSchema = z
     .object({
         code: z.enum(["untranslated", "blocked", "number_mismatch", "term_mismatch", "length_mismatch", "misaligned"]),
         values: z.array(z.string()).describe("The numbers or terms of the original that the warning concerns."),
@@ -34,7 +34,7 @@ export const sectionWarningSchema = z
     .meta({ id: "SectionWarning" });
 export type SectionWarning = z.infer<typeof sectionWarningSchema>;
 
-export const resultSectionSchema = z
+const resultSectionSchema = z
     .object({
         order: z.int(),
         kind: sectionKindSchema,
@@ -53,7 +53,7 @@ export type ResultSection = z.infer<typeof resultSectionSchema>;
 /** A ResultSection before it is committed, which gives it its revision. */
 export type SectionContent = Omit<ResultSection, "revision">;
 
-export const glossaryEntrySchema = z.object({ term: z.string(), rendering: z.string() }).meta({ id: "GlossaryEntry" });
+const glossaryEntrySchema = z.object({ term: z.string(), rendering: z.string() }).meta({ id: "GlossaryEntry" });
 export type GlossaryEntry = z.infer<typeof glossaryEntrySchema>;
 
 export const resultChangesSchema = z
@@ -66,7 +66,3 @@ export const resultChangesSchema = z
 export type ResultChanges = z.infer<typeof resultChangesSchema>;
 
 export const resultListSchema = z.object({ results: z.array(resultSchema) });
-
-export const resultChangesQuerySchema = z.object({
-    afterRevision: z.coerce.number().int().min(0).max(MAX_INTEGER).default(0),
-});

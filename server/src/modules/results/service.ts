@@ -1,11 +1,11 @@
 import type { CreationAttributes, Transaction } from "sequelize";
 import type { AppContext } from "../../context.js";
 import { ApiError } from "../../errors.js";
-import { isLanguageTag } from "../../languages.js";
 import type { User } from "../account/model.js";
 import { chargeQuota } from "../account/quota.js";
 import { lockUser } from "../account/service.js";
 import type { Document } from "../documents/model.js";
+import { getOwnedDocument } from "../documents/ownership.js";
 import { assertDailyBudget } from "../limits/ai-limits.js";
 import { listResultSections, loadGlossary } from "./content.js";
 import { enqueueResultJob } from "./jobs.js";
@@ -14,10 +14,10 @@ import type { ResultChanges, ResultResponse } from "./schemas.js";
 
 const MAX_ACTIVE_RESULTS = 5;
 
-export type NewResult = Omit<CreationAttributes<Result>, "userId" | "documentId">;
+type NewResult = Omit<CreationAttributes<Result>, "userId" | "documentId">;
 
 /** Converts a Result to its API representation. */
-export function toResultResponse(result: Result): ResultResponse {
+export function serializeResult(result: Result): ResultResponse {
     const { userId, glossaryRevision, glossaryState, runId, createdAt, ...fields } = result.get();
     return { ...fields, createdAt: createdAt.toISOString() };
 }
@@ -31,32 +31,36 @@ export async function getOwnedResult(userId: string, id: string, transaction?: T
     return result;
 }
 
-/** Returns the Document's detected language, unless it is malformed. */
-export function getDetectedLanguage({ detectedLanguage }: Document): string | null {
-    return detectedLanguage !== null && isLanguageTag(detectedLanguage) ? detectedLanguage : null;
-}
-
-/** Charges quota, stores the Result and enqueues its job in one transaction. A repeated ID returns the same Result. */
-export function createResult(context: AppContext, document: Document, attributes: NewResult): Promise<ResultResponse> {
-    const { userId, id: documentId } = document;
+/**
+ * Charges quota, stores the Result and enqueues its job in one transaction. A repeated ID returns the same Result.
+ * `getAttributes` receives the Document as it is under the user's lock, when its Sections can no longer change.
+ */
+export function createResult(
+    context: AppContext,
+    userId: string,
+    documentId: string,
+    getAttributes: (document: Document) => NewResult,
+): Promise<ResultResponse> {
     return context.database.transaction(async (transaction) => {
         const user = await chargeQuota(userId, [documentId], transaction);
+        const document = await getOwnedDocument(userId, documentId, transaction);
+        const attributes = getAttributes(document);
         const existing = await Result.findByPk(attributes.id, { transaction });
         if (existing) {
             assertSameResult(existing, document, attributes);
-            return toResultResponse(existing);
+            return serializeResult(existing);
         }
         await assertCanStart(context, user, transaction);
         const result = await Result.create({ ...attributes, userId, documentId }, { transaction });
         await enqueueResultJob(context, user, result, transaction);
-        return toResultResponse(result);
+        return serializeResult(result);
     });
 }
 
 /** Returns all of the user's Results, newest first. */
 export async function listResults(userId: string): Promise<{ results: ResultResponse[] }> {
     const results = await Result.findAll({ where: { userId }, order: [["createdAt", "DESC"]] });
-    return { results: results.map(toResultResponse) };
+    return { results: results.map(serializeResult) };
 }
 
 /** Returns the Result with the content that changed after `afterRevision`. */
@@ -64,7 +68,7 @@ export async function getResultChanges(userId: string, id: string, afterRevision
     // The Result is read first, so the content is at least as new as the revision that the client will send next.
     const result = await getOwnedResult(userId, id);
     return {
-        result: toResultResponse(result),
+        result: serializeResult(result),
         sections: result.revision > afterRevision ? await listResultSections(id, afterRevision) : [],
         glossary: result.glossaryRevision > afterRevision ? await loadGlossary(id) : null,
     };
@@ -78,7 +82,7 @@ export function retryResult(context: AppContext, userId: string, id: string): Pr
         if (result.status === "failed") {
             await restartResult(context, user, result, transaction);
         }
-        return toResultResponse(result);
+        return serializeResult(result);
     });
 }
 
@@ -109,7 +113,7 @@ export function stopResult({ database }: AppContext, userId: string, id: string)
                 { transaction },
             );
         }
-        return toResultResponse(result);
+        return serializeResult(result);
     });
 }
 

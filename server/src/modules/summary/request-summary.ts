@@ -1,12 +1,11 @@
-import { AiError, isAiError } from "../../gemini/ai-error.js";
+import { AiError } from "../../gemini/ai-error.js";
 import type { GeminiClient } from "../../gemini/client.js";
+import { retryOnInvalidResponse } from "../../gemini/invalid-response.js";
 import type { LanguageCode } from "../../languages.js";
 import { buildSummaryRequest, type Summary, type SummaryFormat, type SummarySource } from "./prompts/summary.js";
 
-const MAX_ATTEMPTS = 3;
-
 /** Requests a summary whose every key point cites a passage of `source`, and asks again if it gets none. */
-export async function requestSummary(
+export function requestSummary(
     gemini: GeminiClient,
     source: SummarySource,
     format: SummaryFormat,
@@ -14,16 +13,7 @@ export async function requestSummary(
 ): Promise<Summary> {
     const request = buildSummaryRequest(source, format, targetLanguage);
     const passageIds = new Set(listPassageIds(source));
-    for (let attempt = 1; ; attempt++) {
-        try {
-            return validateSummary(await gemini.generate(request), passageIds);
-        } catch (error) {
-            // A block for recitation depends on the output, so another attempt can pass.
-            if (!isAiError(error, "invalid_response", "blocked") || attempt === MAX_ATTEMPTS) {
-                throw error;
-            }
-        }
-    }
+    return retryOnInvalidResponse(async () => validateSummary(await gemini.generate(request), passageIds));
 }
 
 function listPassageIds(source: SummarySource): number[] {

@@ -1,7 +1,7 @@
 import type { Section } from "../documents/schemas.js";
 import { listSegments, MAX_CHUNK_LENGTH, type Segment } from "./segments.js";
 
-export const MAX_CHUNK_SEGMENTS = 32;
+const MAX_CHUNK_SEGMENTS = 32;
 /** Bounds one commit, since Sections without letters add no segment. */
 const MAX_CHUNK_SECTIONS = 500;
 

@@ -1,4 +1,4 @@
-import { AiError } from "../../gemini/ai-error.js";
+import { isAiError } from "../../gemini/ai-error.js";
 import { lockUser } from "../account/service.js";
 import { loadGlossary, saveGlossaryEntries } from "../results/content.js";
 import { enqueueResultJob } from "../results/jobs.js";
@@ -64,11 +64,12 @@ async function startGlossary(run: ResultRun): Promise<GlossaryEntry[]> {
     return glossary;
 }
 
+/** A failure of Gemini leaves the glossary empty. The daily limit does not, as it fails the chunks too. */
 async function tryInitialGlossary(run: ResultRun): Promise<GlossaryEntry[]> {
     try {
         return await requestInitialGlossary(run.gemini, run.sections, getLanguages(run));
     } catch (error) {
-        if (!(error instanceof AiError) || error.code === "cancelled") {
+        if (!isAiError(error, "timeout", "ai_unavailable", "invalid_response", "blocked")) {
             throw error;
         }
         run.context.logger.warn({ err: error, resultId: run.result.id }, "The glossary starts empty");

@@ -1,7 +1,7 @@
 import { getLanguageScript } from "../../languages.js";
+import { splitText } from "../../split-text.js";
 import type { Section } from "../documents/schemas.js";
 import type { SectionContent, SectionWarning } from "../results/schemas.js";
-import { splitText } from "./split-text.js";
 
 export const MAX_CHUNK_LENGTH = 6_000;
 

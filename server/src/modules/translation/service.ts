@@ -7,33 +7,26 @@ import { loadSections } from "../documents/sections.js";
 import { loadGlossary, saveGlossaryEntries } from "../results/content.js";
 import { ResultCheckpoint, ResultSectionRow, type Result } from "../results/model.js";
 import type { GlossaryEntry, ResultResponse } from "../results/schemas.js";
-import {
-    createResult,
-    getDetectedLanguage,
-    getOwnedResult,
-    restartResult,
-    toResultResponse,
-} from "../results/service.js";
+import { createResult, getOwnedResult, restartResult, serializeResult } from "../results/service.js";
 import { MAX_GLOSSARY_SIZE } from "./glossary.js";
 import type { TranslateBody } from "./schemas.js";
 import { listTexts } from "./segments.js";
 import { createTermPattern, getTermKey } from "./term-matching.js";
 
 /** Starts a translation of the user's Document. */
-export async function startTranslation(
+export function startTranslation(
     context: AppContext,
     userId: string,
     documentId: string,
     body: TranslateBody,
 ): Promise<ResultResponse> {
-    const document = await getOwnedDocument(userId, documentId);
-    return createResult(context, document, {
+    return createResult(context, userId, documentId, (document) => ({
         ...body,
         kind: "translation",
-        sourceLanguage: body.sourceLanguage ?? getDetectedLanguage(document),
+        sourceLanguage: body.sourceLanguage ?? document.detectedLanguage,
         totalCount: document.sectionCount,
         glossaryState: body.keepTermsConsistent ? "pending" : "closed",
-    });
+    }));
 }
 
 /**
@@ -59,7 +52,7 @@ export function editGlossary(
                 await restartResult(context, user, result, transaction);
             }
         }
-        return toResultResponse(result);
+        return serializeResult(result);
     });
 }
 

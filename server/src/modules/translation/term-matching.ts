@@ -4,6 +4,7 @@ import type { GlossaryEntry } from "../results/schemas.js";
 const UNSPACED_LETTER = /[\p{scx=Han}\p{scx=Hira}\p{scx=Kana}\p{sc=Hang}\p{sc=Thai}\p{sc=Laoo}\p{sc=Khmr}\p{sc=Mymr}]/u;
 const WORD_CHARACTER = /[\p{L}\p{M}\p{N}]/u;
 const WORD = /[\p{L}\p{M}\p{N}]+/gu;
+const SEPARATOR = String.raw`[^\p{L}\p{M}\p{N}]`;
 /** Accents and vowel points, which inflection adds or changes: "Vertrag", "Verträge". */
 const OPTIONAL_MARK = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g;
 const ARABIC_ARTICLE = /^ال(?=..)/u;
@@ -64,14 +65,18 @@ export function createInflectedCounter(text: string, language: string | null): (
 
 /** Returns a pattern for `term` as a whole phrase, each of whose words may have another ending. */
 export function createTermPattern(term: string): RegExp {
-    const words = (term.normalize().match(WORD) ?? []).map(createWordPattern);
-    const phrase = words.join("[^\\p{L}\\p{N}]*");
+    const words = term.normalize().match(WORD) ?? [];
+    if (UNSPACED_LETTER.test(term)) {
+        return new RegExp(words.join(`${SEPARATOR}*`), "iu");
+    }
+    // An optional separator between words with variable endings would make the pattern backtrack exponentially.
+    const phrase = words.map(createWordPattern).join(`${SEPARATOR}+`);
     // Only cased letters bound the phrase: Arabic and Hebrew attach articles and prepositions to a word.
-    return new RegExp(UNSPACED_LETTER.test(term) ? phrase : `(?<!\\p{LC})${phrase}(?!\\p{LC})`, "iu");
+    return new RegExp(`(?<!\\p{LC})${phrase}(?!\\p{LC})`, "iu");
 }
 
 function createWordPattern(word: string): string {
-    if (UNSPACED_LETTER.test(word) || word.length <= MIN_STEM_LENGTH) {
+    if (word.length <= MIN_STEM_LENGTH) {
         return `${word}s?`;
     }
     const endingLength = Math.min(
@@ -110,10 +115,10 @@ function isWordBoundary(outerCharacter: string, innerCharacter: string): boolean
     return !WORD_CHARACTER.test(outerCharacter) || UNSPACED_LETTER.test(outerCharacter + innerCharacter);
 }
 
-/** A single capitalized word is a name or a defined term: a contract's "Term" is not every "term". */
+/** A single capitalized word is a name, an acronym or a defined term: "Term" is not "term", nor "IT" "It". */
 function hasTermCase(occurrence: string, term: string): boolean {
     const isCaseSensitive = !term.includes(" ") && term !== term.toLowerCase();
-    return !isCaseSensitive || occurrence !== occurrence.toLowerCase();
+    return !isCaseSensitive || [term, term.toUpperCase()].map(normalizeSpacing).includes(occurrence);
 }
 
 /** Leaves out the short words of a phrase, since articles and prepositions contract or disappear in a sentence. */

@@ -1,13 +1,14 @@
 import { z } from "zod";
 import type { GenerationRequest } from "../../../gemini/client.js";
+import { integerIdSchema } from "../../../gemini/schemas.js";
 import { getLanguageName, type LanguageCode } from "../../../languages.js";
 import type { SummaryLength } from "../../results/schemas.js";
 import type { Passage } from "../parts.js";
 
 const summaryOutputSchema = z
     .object({
-        overview: z.array(z.string()),
-        keyPoints: z.array(z.object({ text: z.string(), passageIds: z.array(z.number()) })),
+        overview: z.array(z.string()).min(1),
+        keyPoints: z.array(z.object({ text: z.string(), passageIds: z.array(integerIdSchema).min(1) })),
     })
     .meta({ title: "Summary" });
 export type Summary = z.infer<typeof summaryOutputSchema>;
@@ -32,8 +33,8 @@ const FORMATS: Record<SummaryFormat, { overview: string; keyPoint: string; maxKe
 const PASSAGES_DESCRIPTION = `The input is a JSON object whose "passages" are the text, in reading order. In a table, \
 rows are lines and " | " separates the cells.`;
 
-const PARTS_DESCRIPTION = `The document is too long to read at once. The input is a JSON object whose "parts" are \
-summaries of its consecutive parts. Merge them into one summary of the whole document, and never mention the parts. \
+const PARTS_DESCRIPTION = `The input is a JSON object whose "parts" are summaries of the document's parts, in \
+reading order. Merge them into one summary of the whole document, and never mention the parts. \
 Take each point's "passageIds" from the points that you merge into it.`;
 
 /** Builds the request that summarizes a document's passages, or the summaries of its parts. */

@@ -16,6 +16,12 @@ const ORDINAL_SUFFIX = /^(?:['’]?s|st|nd|rd|th|er|e|ème)\b|^\s?(?:世[纪紀]
 const RANGE_END = /^\s?[^\d\s]{1,4}\s?\d[\d.,]*/;
 /** Plain text writes "m²" as "m2". */
 const UNIT_EXPONENT = /(?<=[mм])[23]\b/g;
+/** A dash that starts a number, unlike those of "15-30", "15 -30" and "B-52". A currency sign can follow it. */
+const MINUS_PREFIX = /(?<=^|[([=:<>≤≥]|(?<![\d%]\s*)\s)[-−–]\p{Sc}?$/u;
+/** What can stand for a minus sign in some language: any dash, or a triangle or parenthesis in accounts. */
+const SIGN_PREFIX = /(?:[\p{Pd}−△▲(（负負]|零下|マイナス)[\p{Sc}\s\p{Bidi_Control}]{0,3}$/u;
+const SIGN_SUFFIX = /^[%٪\p{Bidi_Control}]*[\p{Pd}−](?![\p{L}\p{N}])/u;
+const PREFIX_LENGTH = 8;
 const SUFFIX_LENGTH = 32;
 const HOURS_ON_CLOCK = 12;
 const BUDDHIST_ERA_OFFSET = 543;
@@ -23,7 +29,7 @@ const BUDDHIST_ERA_LANGUAGES = new Set(["th", "lo", "km"]);
 const SIGNIFICANT_DIGITS = 12;
 const MIN_COMPOUND_MULTIPLIER = 1e4;
 
-export interface ParsedNumber {
+interface UnsignedNumber {
     /** As written in the text. */
     text: string;
     /** The canonical values that the number may denote, the literal one first. */
@@ -36,6 +42,11 @@ export interface ParsedNumber {
     isOrdinal: boolean;
 }
 
+export interface ParsedNumber extends UnsignedNumber {
+    /** "ambiguous" is next to a character that may or may not be a minus sign. */
+    sign: "negative" | "ambiguous" | "none";
+}
+
 /** Finds the numbers of `text` in any digits and any local format. */
 export function parseNumbers(text: string, language: string): ParsedNumber[] {
     const scaleWords = getScaleWords(language);
@@ -46,7 +57,10 @@ export function parseNumbers(text: string, language: string): ParsedNumber[] {
     for (const { 0: token, index } of asciiText.matchAll(NUMBER_TOKEN)) {
         const end = index + token.length;
         const suffix = asciiText.slice(end, end + SUFFIX_LENGTH).toLowerCase();
-        const tokenNumbers = parseToken(token, displayText.slice(index, end), suffix, language);
+        const prefix = asciiText.slice(Math.max(0, index - PREFIX_LENGTH), index);
+        const tokenNumbers = parseToken(token, displayText.slice(index, end), suffix, language).map((number) =>
+            addSign(number, prefix, suffix),
+        );
         const compound = joinCompound(numbers.at(-1), asciiText.slice(previousEnd, index), tokenNumbers[0], scaleWords);
         if (compound) {
             numbers.splice(-1, 1, compound);
@@ -58,7 +72,15 @@ export function parseNumbers(text: string, language: string): ParsedNumber[] {
     return numbers;
 }
 
-function parseToken(token: string, text: string, suffix: string, language: string): ParsedNumber[] {
+function addSign(number: UnsignedNumber, prefix: string, suffix: string): ParsedNumber {
+    const minus = MINUS_PREFIX.exec(prefix)?.[0];
+    if (minus) {
+        return { ...number, text: minus + number.text, sign: "negative" };
+    }
+    return { ...number, sign: SIGN_PREFIX.test(prefix) || SIGN_SUFFIX.test(suffix) ? "ambiguous" : "none" };
+}
+
+function parseToken(token: string, text: string, suffix: string, language: string): UnsignedNumber[] {
     const parts = token.split(/\D/).map((digits) => formatValue(digits));
     const value = parseValue(token);
     if (value === null) {
@@ -98,7 +120,7 @@ function joinCompound(
     }
     const values = [String(firstValue + secondValue)];
     const parts = [...first.parts, ...second.parts];
-    return { text: first.text + gap + second.text, values, scaledValues: values, parts, isOrdinal: false };
+    return { ...first, text: first.text + gap + second.text, values, scaledValues: values, parts, isOrdinal: false };
 }
 
 /** Unicode encodes each set of decimal digits as a run of ten code points from zero. */

@@ -11,6 +11,7 @@ type Matcher = (first: ParsedNumber, second: ParsedNumber) => boolean;
 
 /** From strict to lenient, so that a lenient match does not take the partner of an exact one. */
 const MATCHERS: Matcher[] = [
+    (first, second) => first.values[0] === second.values[0] && first.sign === second.sign,
     (first, second) => first.values[0] === second.values[0],
     (first, second) => first.values.some((value) => second.values.includes(value)),
     (first, second) => isAbbreviatedYear(first, second) || isAbbreviatedYear(second, first),
@@ -43,7 +44,7 @@ export function findChangedNumbers(sourceText: string, translatedText: string, l
 function removePairs(missing: Set<ParsedNumber>, added: Set<ParsedNumber>, isMatch: Matcher): void {
     for (const number of missing) {
         for (const candidate of added) {
-            if (isMatch(number, candidate) && !hasOtherScale(number, candidate)) {
+            if (isMatch(number, candidate) && !hasOtherScale(number, candidate) && !hasLostSign(number, candidate)) {
                 missing.delete(number);
                 added.delete(candidate);
                 break;
@@ -56,6 +57,10 @@ function removePairs(missing: Set<ParsedNumber>, added: Set<ParsedNumber>, isMat
 function hasOtherScale(first: ParsedNumber, second: ParsedNumber): boolean {
     const haveScaleWords = first.scaledValues.length > 0 && second.scaledValues.length > 0;
     return haveScaleWords && !first.scaledValues.some((value) => second.scaledValues.includes(value));
+}
+
+function hasLostSign(source: ParsedNumber, translation: ParsedNumber): boolean {
+    return source.sign === "negative" && translation.sign === "none";
 }
 
 /** Matches "1990–95" with "1990–1995", and "the 1990s" with "die 90er". */
@@ -83,7 +88,7 @@ function removeSpelledNumbers(numbers: Set<ParsedNumber>, otherText: string): vo
     }
 }
 
-/** A number need not appear in digits if it is small or an ordinal, or if the translation states it once instead of twice. */
+/** A number need not appear in digits if it is small or an ordinal, or if the translation merges its repetitions. */
 function canOmit({ values: [value], isOrdinal }: ParsedNumber, translatedNumbers: ParsedNumber[]): boolean {
     const isSmall = Number.isInteger(Number(value)) && Number(value) <= MAX_SPELLED_VALUE;
     return isSmall || isOrdinal || translatedNumbers.some(({ values }) => values[0] === value);

@@ -9,7 +9,7 @@ import { canStayUnchanged } from "./unchanged.js";
 
 const UNTRANSLATED: SectionWarning = { code: "untranslated", values: [] };
 /** In fewer words, other capitals or punctuation can be the whole translation: "Software update", "Software-Update". */
-const MIN_DISGUISED_WORD_COUNT = 4;
+const MIN_COPY_WORD_COUNT = 4;
 
 /** What the model returned for one segment. */
 export interface SegmentOutput extends TextPair {
@@ -19,7 +19,7 @@ export interface SegmentOutput extends TextPair {
 
 /** Validates the segments of one response, in their order. A segment without a translation keeps its source text. */
 export function validateSegments(outputs: SegmentOutput[], languages: LanguagePair): TranslatedSegment[] {
-    const misalignedIndexes = findMisalignedIndexes(outputs);
+    const misalignedIndexes = findMisalignedIndexes(outputs.map(toTextPair));
     return outputs.map((output, index) => {
         const { sourceText, translatedText } = output;
         if (!hasWord(translatedText) || translatedText === sourceText) {
@@ -27,7 +27,7 @@ export function validateSegments(outputs: SegmentOutput[], languages: LanguagePa
             const isAccepted = isIntended && canStayUnchanged(sourceText, output.isUnchanged, languages);
             return { text: sourceText, warnings: isAccepted ? [] : [UNTRANSLATED] };
         }
-        if (isDisguisedCopy(output) && !canStayUnchanged(sourceText, output.isUnchanged, languages)) {
+        if (isReformattedCopy(output) && !canStayUnchanged(sourceText, output.isUnchanged, languages)) {
             return { text: sourceText, warnings: [UNTRANSLATED] };
         }
         return { text: translatedText, warnings: listWarnings(output, misalignedIndexes.has(index), languages) };
@@ -48,16 +48,21 @@ export function listWarningsWithTerms(
     return values.length > 0 ? [...translation.warnings, { code: "term_mismatch", values }] : translation.warnings;
 }
 
+/** A segment that is declared unchanged has no text, but is not the missing translation that ends a shift. */
+function toTextPair({ sourceText, translatedText, isUnchanged }: SegmentOutput): TextPair {
+    return { sourceText, translatedText: isUnchanged && translatedText === "" ? sourceText : translatedText };
+}
+
 function hasWord(text: string): boolean {
     return /[\p{L}\p{N}]/u.test(text);
 }
 
 /** Tells whether a sentence came back with only its capitals, spacing or punctuation changed. */
-function isDisguisedCopy({ sourceText, translatedText }: TextPair): boolean {
+function isReformattedCopy({ sourceText, translatedText }: TextPair): boolean {
     const [sourceWords = [], translatedWords = []] = [sourceText, translatedText].map(
         (text) => text.toLowerCase().match(/[\p{L}\p{M}]+/gu) ?? [],
     );
-    return sourceWords.length >= MIN_DISGUISED_WORD_COUNT && sourceWords.join("") === translatedWords.join("");
+    return sourceWords.length >= MIN_COPY_WORD_COUNT && sourceWords.join("") === translatedWords.join("");
 }
 
 function listWarnings(pair: TextPair, isMisaligned: boolean, languages: LanguagePair): SectionWarning[] {
