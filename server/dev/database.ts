@@ -13,7 +13,7 @@ export function getDatabaseName(url: string): string {
 }
 
 /** Runs `action` on the maintenance database of the PostgreSQL server that `url` points at. */
-export async function withMaintenanceDatabase<Result>(
+async function withMaintenanceDatabase<Result>(
     url: string,
     action: (database: Sequelize) => Promise<Result>,
 ): Promise<Result> {

@@ -3,12 +3,7 @@ const UNSTORABLE_ESCAPE_PREFIX = /\\u(?:0000|d[89a-f])/i;
 // An escaped backslash and a complete surrogate pair are matched so that the scan steps over them.
 const JSON_ESCAPE = /\\\\|\\ud[89ab][\da-f]{2}\\ud[c-f][\da-f]{2}|((?:\\u0000){1,1000})|(\\ud[89a-f][\da-f]{2})/gi;
 
-/** Removes NUL and replaces lone surrogates with U+FFFD, because PostgreSQL stores neither. */
-export function sanitizeText(text: string): string {
-    return text.toWellFormed().replaceAll("\0", "");
-}
-
-/** Applies the rules of {@link sanitizeText} to the escape sequences of unparsed JSON. */
+/** Removes escaped NUL from unparsed JSON and replaces escaped lone surrogates, as PostgreSQL stores neither. */
 export function sanitizeJson(json: string): string {
     if (!UNSTORABLE_ESCAPE_PREFIX.test(json)) {
         return json;

@@ -1,22 +1,19 @@
 import { afterAll, describe, expect, it } from "vitest";
 import { chargeQuota, getPeriodEnd } from "../../src/modules/account/quota.js";
-import type { Account } from "../../src/modules/account/schemas.js";
 import { createDocument, createUser, type TestUser } from "../support/factories.js";
+import { createScenarios } from "../support/scenarios.js";
 import { startTestServer } from "../support/test-server.js";
 
 const FUTURE = new Date("2999-01-01");
 const PAST = new Date("2000-01-01");
 
 const server = await startTestServer();
+const { getUsedQuota } = createScenarios(server);
 afterAll(() => server.close());
 
 function chargeDocuments(user: TestUser, documents: { id: string }[]) {
     const documentIds = documents.map(({ id }) => id);
     return server.context.database.transaction((transaction) => chargeQuota(user.id, documentIds, transaction));
-}
-
-async function getUsedCount(user: TestUser) {
-    return (await server.request(user, "GET", "/me")).json<Account>().quota.used;
 }
 
 describe("getPeriodEnd", () => {
@@ -39,7 +36,7 @@ describe("chargeQuota", () => {
 
         await chargeDocuments(user, [document]);
 
-        expect(await getUsedCount(user)).toBe(1);
+        expect(await getUsedQuota(user)).toBe(1);
     });
 
     it("charges none of several Documents that do not all fit", async () => {
@@ -48,7 +45,7 @@ describe("chargeQuota", () => {
 
         await expect(chargeDocuments(user, documents)).rejects.toMatchObject({ code: "quota_exceeded" });
 
-        expect(await getUsedCount(user)).toBe(0);
+        expect(await getUsedQuota(user)).toBe(0);
     });
 
     it("allows a counted Document when the quota is used up", async () => {
@@ -64,7 +61,7 @@ describe("chargeQuota", () => {
 
         await chargeDocuments(user, [await createDocument(user)]);
 
-        expect(await getUsedCount(user)).toBe(1);
+        expect(await getUsedQuota(user)).toBe(1);
     });
 
     it.each([
@@ -84,7 +81,7 @@ describe("chargeQuota", () => {
 
         await chargeDocuments(user, [await createDocument(user)]);
 
-        expect(await getUsedCount(user)).toBe(1001);
+        expect(await getUsedQuota(user)).toBe(1001);
     });
 
     it("refuses a Document without Sections", async () => {
@@ -102,6 +99,6 @@ describe("chargeQuota", () => {
 
         await server.request(user, "DELETE", `/documents/${document.id}`);
 
-        expect(await getUsedCount(user)).toBe(1);
+        expect(await getUsedQuota(user)).toBe(1);
     });
 });

@@ -19,28 +19,44 @@ describe.each([
     { failure: "fail", errorCode: "ai_unavailable" },
     { failure: "disconnect", errorCode: "ai_unavailable" },
     { failure: "refuse", errorCode: "blocked" },
-] as const)("a lasting Gemini failure of kind $failure", ({ failure, errorCode }) => {
-    it(`fails a translation with ${errorCode}, and Retry finishes it afterwards`, async () => {
+] as const)("a persistent Gemini failure of kind $failure", ({ failure, errorCode }) => {
+    async function createFailedTranslation() {
         gemini.setBehavior({ failures: [failure] });
         const translation = await startTranslation();
-        const failedResult = (await waitForResult(translation)).result;
+        const { result } = await waitForResult(translation);
         gemini.setBehavior({});
+        return { translation, result };
+    }
+
+    async function createFailedAnswer() {
+        gemini.setBehavior({ failures: [failure] });
+        const question = await startQuestion();
+        const answer = await waitForAnswer(question);
+        gemini.setBehavior({});
+        return { question, answer };
+    }
+
+    it(`fails a translation with ${errorCode}`, async () => {
+        expect((await createFailedTranslation()).result).toMatchObject({ status: "failed", errorCode });
+    });
+
+    it("lets Retry finish the translation afterwards", async () => {
+        const { translation } = await createFailedTranslation();
 
         await send(translation.user, "POST", `/results/${translation.id}/retry`);
 
-        expect(failedResult).toMatchObject({ status: "failed", errorCode });
         expect((await waitForResult(translation)).result.status).toBe("done");
     });
 
-    it(`fails an answer with ${errorCode}, and Retry finishes it afterwards`, async () => {
-        gemini.setBehavior({ failures: [failure] });
-        const question = await startQuestion();
-        const failedAnswer = await waitForAnswer(question);
-        gemini.setBehavior({});
+    it(`fails an answer with ${errorCode}`, async () => {
+        expect((await createFailedAnswer()).answer).toMatchObject({ status: "failed", errorCode });
+    });
+
+    it("lets Retry finish the answer afterwards", async () => {
+        const { question } = await createFailedAnswer();
 
         await askQuestion(question.user, question.documentId, question.id);
 
-        expect(failedAnswer).toMatchObject({ status: "failed", errorCode });
         expect(await waitForAnswer(question)).toMatchObject({ status: "sent" });
     });
 });

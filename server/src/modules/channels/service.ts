@@ -20,7 +20,7 @@ export async function getOwnedChannel(userId: string, id: string, transaction?: 
 /** Returns the user's Channels, newest first, and the IDs of those that they deleted. */
 export async function listChannels(userId: string): Promise<ChannelList> {
     const channels = await Channel.findAll({ where: { userId }, include: "members", order: [["createdAt", "DESC"]] });
-    return { channels: channels.map(toChannelResponse), deletedIds: await listDeletedIds(userId, "channel") };
+    return { channels: channels.map(serializeChannel), deletedIds: await listDeletedIds(userId, "channel") };
 }
 
 /** Creates a Channel; repeating the request returns the existing one unchanged. */
@@ -36,7 +36,7 @@ export function createChannel(
             await Channel.create({ id, userId, name }, { transaction });
             await replaceMembers(userId, id, documentIds, transaction);
         }
-        return toChannelResponse(await getOwnedChannel(userId, id, transaction));
+        return serializeChannel(await getOwnedChannel(userId, id, transaction));
     });
 }
 
@@ -54,7 +54,7 @@ export function updateChannel(
         if (documentIds) {
             await replaceMembers(userId, id, documentIds, transaction);
         }
-        return toChannelResponse(await channel.reload({ transaction }));
+        return serializeChannel(await channel.reload({ transaction }));
     });
 }
 
@@ -88,6 +88,6 @@ async function replaceMembers(
     );
 }
 
-function toChannelResponse({ id, name, documentIds, createdAt }: Channel): ChannelResponse {
+function serializeChannel({ id, name, documentIds, createdAt }: Channel): ChannelResponse {
     return { id, name, documentIds, createdAt: createdAt.toISOString() };
 }

@@ -1,8 +1,9 @@
 import { EVERY_DAY, type ServerModule } from "../../module.js";
-import { registerFileRoutes, registerSectionRoutes } from "./content-routes.js";
 import { createFileDeletionHandlers, deleteOrphanedFiles } from "./file-cleanup.js";
+import { registerFileRoutes } from "./file-routes.js";
 import { initDocumentModels } from "./model.js";
 import { registerDocumentRoutes } from "./routes.js";
+import { registerSectionRoutes } from "./section-routes.js";
 
 export const documentsModule: ServerModule = {
     initModels: initDocumentModels,
