@@ -1,4 +1,4 @@
-import { afterAll, afterEach, describe, expect, it, onTestFinished } from "vitest";
+import { afterAll, afterEach, describe, expect, it, onTestFinished, vi } from "vitest";
 import type { ResultChanges } from "../../src/modules/results/schemas.js";
 import { startFakeGemini } from "../fake-gemini/index.js";
 import { runScheduledTask } from "../support/inspection.js";
@@ -8,6 +8,9 @@ import { startTestServer } from "../support/test-server.js";
 
 const CLAUSES = buildClauses(200);
 const SHORT_WORKER_TIMEOUT = { WORKER_TIMEOUT_MS: "3000" };
+
+// Each test starts two processes and then waits for a timeout of the worker.
+vi.setConfig({ testTimeout: 150_000 });
 
 const gemini = await startFakeGemini();
 const server = await startTestServer({ env: { GEMINI_BASE_URL: gemini.url } });
@@ -47,7 +50,7 @@ describe("a worker that is killed", () => {
         expect(changes.result.status).toBe("done");
         expect(listSourceIds(changes)).toEqual(CLAUSES.map(({ id }) => id));
         expect(await getUsedQuota(translation.user)).toBe(1);
-    }, 120_000);
+    });
 
     it("has its answer written by another", async () => {
         const firstWorker = await startWorker();
