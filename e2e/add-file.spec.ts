@@ -2,6 +2,7 @@ import { connectToApi, listStoredKeys, openPlanScreen, waitForUploads } from "./
 import {
     addFile,
     continueAsGuest,
+    createTextFile,
     expect,
     getButton,
     getSamplePath,
@@ -28,6 +29,16 @@ import {
     MEGABYTE,
     readSample,
 } from "./support/intake-files";
+
+test("several picked files are added in turn, and a bad one can be left out", async ({ page }) => {
+    await continueAsGuest(page);
+    const text = "The rent is due on the first day of each month.";
+
+    await pickFile(page, [createTextFile("North", text), createTextFile("Empty", ""), createTextFile("South", text)]);
+    await getButton(page, "Continue without it").click();
+
+    await expect(page.getByRole("button", { name: /1 page/ })).toHaveText([/South/, /North/]);
+});
 
 test("check 2: a Free user adds a 2 MB PDF offline, and the quota stays at 0 of 2", async ({ page, context }) => {
     await signIn(page);

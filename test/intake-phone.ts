@@ -46,7 +46,7 @@ function createIntakeServices(files) {
             getPendingPhotos: jest.fn(async () => []),
         },
         filePicker: {
-            pickDocument: jest.fn(async () => null),
+            pickDocuments: jest.fn(async () => []),
             getSizeBytes: jest.fn(async (uri) => externalFiles.get(uri).length),
             releaseFile: async (uri) => void externalFiles.delete(uri),
         },

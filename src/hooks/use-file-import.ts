@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { useIntakeJob, type IntakeJobState } from "@/hooks/use-intake-job";
 import { useOnMount } from "@/hooks/use-on-mount";
+import type { DocumentRecord } from "@/models/document";
 import type { PickedFile } from "@/models/picked-file";
 import type { RecognitionScript } from "@/models/recognition-script";
 import { importFile } from "@/services/intake/import-file";
@@ -12,16 +13,16 @@ export interface ScriptRequest {
     respond(script: RecognitionScript | null): void;
 }
 
-interface FileImport extends Pick<IntakeJobState, "progress" | "error" | "document"> {
+interface FileImport extends Pick<IntakeJobState, "progress" | "error"> {
     scriptRequest: ScriptRequest | null;
     /** Starts again, with the last password. */
     retry(): void;
     submitPassword(password: string): void;
 }
 
-/** Imports `file`, starting when the caller mounts. */
-export function useFileImport(file: PickedFile): FileImport {
-    const { progress, error, document, isRunning, start } = useIntakeJob();
+/** Imports `file`, starting when the caller mounts, and calls `onAdded` with the saved Document. */
+export function useFileImport(file: PickedFile, onAdded: (document: DocumentRecord) => void): FileImport {
+    const { progress, error, isRunning, start } = useIntakeJob();
     const [lastPassword, setLastPassword] = useState<string>();
     const [scriptRequest, setScriptRequest] = useState<ScriptRequest | null>(null);
 
@@ -37,7 +38,7 @@ export function useFileImport(file: PickedFile): FileImport {
 
     function startImport(password?: string): void {
         setLastPassword(password);
-        start((job) => importFile({ ...job, file, password, requestScript }));
+        start((job) => importFile({ ...job, file, password, requestScript }), onAdded);
     }
 
     useOnMount(startImport);
@@ -45,7 +46,6 @@ export function useFileImport(file: PickedFile): FileImport {
     return {
         progress,
         error,
-        document,
         scriptRequest: isRunning ? scriptRequest : null,
         retry: () => startImport(lastPassword),
         submitPassword: startImport,

@@ -17,7 +17,8 @@ export interface IntakeJobState {
     progress: IntakeProgress;
     error: Error | null;
     document: DocumentRecord | undefined;
-    start(run: RunJob): void;
+    /** `onSaved` is not called if the caller has unmounted. */
+    start(run: RunJob, onSaved?: (document: DocumentRecord) => void): void;
     /** Aborts a running job and forgets its outcome. */
     reset(): void;
 }
@@ -56,10 +57,10 @@ export function useIntakeJob(): IntakeJobState {
         progress,
         error: mutation.error,
         document: mutation.data,
-        start(run) {
+        start(run, onSaved) {
             controllerRef.current?.abort();
             controllerRef.current = new AbortController();
-            mutation.mutate({ run, signal: controllerRef.current.signal });
+            mutation.mutate({ run, signal: controllerRef.current.signal }, { onSuccess: onSaved });
         },
         reset() {
             controllerRef.current?.abort();

@@ -37,7 +37,7 @@ export function usePendingIntake(): void {
         if (incomingFile) {
             setIncomingFile(null);
             sheet?.dismiss();
-            openAddScreen(incomingFile);
+            openAddScreen([incomingFile]);
         }
     }, [incomingFile, sheet]);
 }

@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import { useOverlays } from "@/context/overlay-context";
 import { useServices } from "@/context/services-context";
 import type { PickedFile } from "@/models/picked-file";
-import { registerPickedFile } from "@/storage/picked-file-storage";
+import { registerPickedFiles } from "@/storage/picked-file-storage";
 
-/** Shows the Add screen for `file`. An Add screen that is already showing drops its file for this one. */
-export function openAddScreen(file: PickedFile): void {
-    router.navigate({ pathname: "/add", params: { fileKey: registerPickedFile(file) } });
+/** Shows the Add screen for `files`. An Add screen that is already showing drops its files for these. */
+export function openAddScreen(files: PickedFile[]): void {
+    router.navigate({ pathname: "/add", params: { fileKey: registerPickedFiles(files) } });
 }
 
 /** Returns a function that opens the document picker and then the Add screen. */
@@ -18,10 +18,10 @@ export function usePickFile(): () => void {
     const { showToast } = useOverlays();
     const { filePicker } = useServices();
     const { mutate } = useMutation({
-        mutationFn: () => filePicker.pickDocument(),
-        onSuccess(file) {
-            if (file) {
-                openAddScreen(file);
+        mutationFn: () => filePicker.pickDocuments(),
+        onSuccess(files) {
+            if (files.length > 0) {
+                openAddScreen(files);
             }
         },
         onError(error) {

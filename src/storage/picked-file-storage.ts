@@ -3,17 +3,17 @@ import { randomUUID } from "expo-crypto";
 import type { PickedFile } from "@/models/picked-file";
 
 // Any link can set a route's parameters, so the Add route takes a key to this map and never a URI.
-const filesByKey = new Map<string, PickedFile>();
+const filesByKey = new Map<string, PickedFile[]>();
 
-/** Keeps `file` in memory for the Add screen and returns its key. */
-export function registerPickedFile(file: PickedFile): string {
+/** Keeps `files` in memory for the Add screen and returns their key. */
+export function registerPickedFiles(files: PickedFile[]): string {
     const key = randomUUID();
-    filesByKey.set(key, file);
+    filesByKey.set(key, files);
     return key;
 }
 
-/** Returns the file that was registered under `key` since the app started. */
-export function getPickedFile(key: string): PickedFile | undefined {
+/** Returns the files that were registered under `key` since the app started. */
+export function getPickedFiles(key: string): PickedFile[] | undefined {
     return filesByKey.get(key);
 }
 

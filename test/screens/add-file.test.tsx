@@ -19,7 +19,7 @@ import { renderApp } from "../render-app";
 import { createTestNetwork } from "../test-services";
 
 async function pickFile(phone, { name = "Lease.pdf", content = "original" } = {}) {
-    phone.services.filePicker.pickDocument.mockResolvedValue({ uri: addExternalFile(phone, content), name });
+    phone.services.filePicker.pickDocuments.mockResolvedValue([{ uri: addExternalFile(phone, content), name }]);
     renderApp(phone);
     await pressButton("Add");
     await pressButton(/File/);

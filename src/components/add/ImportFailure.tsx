@@ -18,8 +18,15 @@ const ILLUSTRATIONS: Record<FailureAction, { icon: IconName; tone: Tone }> = {
     upgrade: { icon: "resize-outline", tone: "warning" },
 };
 
+interface ImportFailureProps {
+    error: Error;
+    onRetry(): void;
+    /** Given when other files are waiting, which picking or scanning would drop. */
+    onSkip?(): void;
+}
+
 /** Says why a file was not added, and offers the step that resolves it. */
-export function ImportFailure({ error, onRetry }: { error: Error; onRetry(): void }): ReactNode {
+export function ImportFailure({ error, onRetry, onSkip }: ImportFailureProps): ReactNode {
     const { t } = useTranslation();
     const { openSheet } = useOverlays();
     const pickFile = usePickFile();
@@ -30,6 +37,16 @@ export function ImportFailure({ error, onRetry }: { error: Error; onRetry(): voi
         scan: () => router.replace("/scan"),
         upgrade: () => void openSheet(() => <UpgradeSheet reason="fileSize" />),
     };
+    if (onSkip) {
+        return (
+            <EmptyState {...ILLUSTRATIONS[action]} title={title} message={message}>
+                <Button label={t("add.continueWithoutFile")} onPress={onSkip} />
+                {(action === "retry" || action === "upgrade") && (
+                    <Button variant="text" label={t(`add.actions.${action}`)} onPress={handlers[action]} />
+                )}
+            </EmptyState>
+        );
+    }
     return (
         <EmptyState {...ILLUSTRATIONS[action]} title={title} message={message}>
             <Button label={t(`add.actions.${action}`)} onPress={handlers[action]} />

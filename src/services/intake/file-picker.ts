@@ -6,8 +6,8 @@ import type { PickedFile } from "@/models/picked-file";
 
 /** Files outside the app's store. */
 export interface FilePicker {
-    /** Opens the system picker for PDF, DOC, DOCX and TXT. Resolves to null if the user cancels. */
-    pickDocument(): Promise<PickedFile | null>;
+    /** Opens the system picker for PDF, DOC, DOCX and TXT. Resolves to no files if the user cancels. */
+    pickDocuments(): Promise<PickedFile[]>;
     /** Rejects if the file at `uri` cannot be read. */
     getSizeBytes(uri: string): Promise<number>;
     /** Deletes the copy that a picker, the camera or "Open with" made for the app. Never rejects. */
@@ -16,10 +16,9 @@ export interface FilePicker {
 
 const MIME_TYPES = [...new Set(Object.values(ORIGINAL_FORMATS).map((format) => format.mimeType))];
 
-async function pickDocument(): Promise<PickedFile | null> {
-    const { assets } = await getDocumentAsync({ type: MIME_TYPES, copyToCacheDirectory: true });
-    const asset = assets?.[0];
-    return asset ? { uri: asset.uri, name: asset.name } : null;
+async function pickDocuments(): Promise<PickedFile[]> {
+    const { assets } = await getDocumentAsync({ type: MIME_TYPES, multiple: true, copyToCacheDirectory: true });
+    return assets?.map(({ uri, name }) => ({ uri, name })) ?? [];
 }
 
 async function getSizeBytes(uri: string): Promise<number> {
@@ -41,4 +40,4 @@ async function releaseFile(uri: string): Promise<void> {
 }
 
 /** Uses the system document picker. */
-export const deviceFilePicker: FilePicker = { pickDocument, getSizeBytes, releaseFile };
+export const deviceFilePicker: FilePicker = { pickDocuments, getSizeBytes, releaseFile };

@@ -25,7 +25,7 @@ describe("filePicker", () => {
     it("offers PDF, DOC, DOCX and TXT", async () => {
         getDocumentAsync.mockResolvedValue({ assets: [{ uri: "file:///cache/1.pdf", name: "Lease.pdf" }] });
 
-        expect(await filePicker.pickDocument()).toEqual({ uri: "file:///cache/1.pdf", name: "Lease.pdf" });
+        expect(await filePicker.pickDocuments()).toEqual([{ uri: "file:///cache/1.pdf", name: "Lease.pdf" }]);
         expect(getDocumentAsync.mock.lastCall[0].type).toEqual([
             "application/pdf",
             "application/msword",
@@ -34,10 +34,10 @@ describe("filePicker", () => {
         ]);
     });
 
-    it("returns null when cancelled", async () => {
+    it("returns no files when cancelled", async () => {
         getDocumentAsync.mockResolvedValue(CANCELLED);
 
-        expect(await filePicker.pickDocument()).toBeNull();
+        expect(await filePicker.pickDocuments()).toEqual([]);
     });
 
     it.each([{ exists: false }, { exists: true, isDirectory: true, size: 9 }])("has no size for %o", async (info) => {
