@@ -1,4 +1,14 @@
-import { addFile, continueAsGuest, expect, getButton, getSamplePath, getText, goBack, test } from "./support/app";
+import {
+    addFile,
+    continueAsGuest,
+    createTextFile,
+    expect,
+    getButton,
+    getSamplePath,
+    getText,
+    goBack,
+    test,
+} from "./support/app";
 import { createLongContract } from "./support/documents";
 
 async function findText(page, query) {
@@ -31,6 +41,21 @@ test("a Document reopens where it was left", async ({ page }) => {
     await page.getByRole("button", { name: /Long lease/ }).click();
 
     await expect(getText(page, "Clause 200 concerns")).toBeInViewport();
+});
+
+test("the outline reaches headings across paragraphs of very different lengths", async ({ page }) => {
+    const chapters = Array.from({ length: 60 }, (_, index) => {
+        const paragraph = "The rent is due monthly. ".repeat(1 + ((index * 37) % 70));
+        return `# Chapter ${index}\n\n${`${paragraph}\n\n`.repeat(1 + (index % 7))}`;
+    });
+    await continueAsGuest(page);
+    await addFile(page, createTextFile("Handbook", chapters.join("")));
+
+    for (const name of ["Chapter 12", "Chapter 10", "Chapter 19"]) {
+        await getButton(page, "Outline").click();
+        await page.getByRole("button", { name: new RegExp(`^${name} `) }).click();
+        await expect(page.getByRole("heading", { name, exact: true })).toBeInViewport();
+    }
 });
 
 test("the outline jumps to a heading", async ({ page }) => {

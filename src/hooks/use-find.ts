@@ -1,7 +1,7 @@
-import { useMemo, useState } from "react";
+import { useMemo, useState, type RefObject } from "react";
 
 import type { TextMarks } from "@/components/viewer/MarkedText";
-import type { ViewerTarget } from "@/models/viewer-focus";
+import type { ViewerHandle } from "@/components/viewer/SectionViewer";
 import { getItemText, type ViewerItem } from "@/models/viewer-items";
 import { foldText } from "@/utils/text-search";
 
@@ -28,8 +28,8 @@ function findMatches(foldedTexts: string[], query: string | null): number[] {
     return itemIndexes;
 }
 
-/** Searches `items`, ignoring case and accents, and calls `onTargetChange` with the match to show. */
-export function useFind(items: ViewerItem[], onTargetChange: (target: ViewerTarget) => void): Find {
+/** Searches the `items` of `viewerRef` from its reading position on, ignoring case and accents. */
+export function useFind(items: ViewerItem[], viewerRef: RefObject<ViewerHandle | null>): Find {
     const [query, setQuery] = useState<string | null>(null);
     const [activeMatchIndex, setActiveMatchIndex] = useState(0);
     const isOpen = query !== null;
@@ -44,7 +44,7 @@ export function useFind(items: ViewerItem[], onTargetChange: (target: ViewerTarg
         const index = itemIndexes[matchIndex];
         setActiveMatchIndex(index === undefined ? 0 : matchIndex);
         if (index !== undefined && matchedQuery !== null) {
-            onTargetChange({ index, query: matchedQuery });
+            viewerRef.current?.scrollToTarget({ index, query: matchedQuery });
         }
     }
 
@@ -54,7 +54,10 @@ export function useFind(items: ViewerItem[], onTargetChange: (target: ViewerTarg
         activeMatchIndex,
         setQuery(newQuery) {
             setQuery(newQuery);
-            activateMatch(findMatches(foldedTexts, newQuery), 0, newQuery);
+            const newMatches = findMatches(foldedTexts, newQuery);
+            const firstVisibleIndex = viewerRef.current?.getFirstVisibleIndex() ?? 0;
+            const nextMatchIndex = newMatches.findIndex((itemIndex) => itemIndex >= firstVisibleIndex);
+            activateMatch(newMatches, Math.max(nextMatchIndex, 0), newQuery);
         },
         moveBy: (step) => activateMatch(matches, (activeMatchIndex + step + matches.length) % matches.length, query),
         getMarks: (itemIndex) => ({ query: query ?? undefined, isActive: matches[activeMatchIndex] === itemIndex }),

@@ -17,7 +17,7 @@ interface Viewer {
 export function useViewer(sections: ViewerSection[], items: ViewerItem[]): Viewer {
     const viewerRef = useRef<ViewerHandle>(null);
     const { openSheet } = useOverlays();
-    const find = useFind(items, (target) => viewerRef.current?.scrollToTarget(target));
+    const find = useFind(items, viewerRef);
 
     async function openOutline(): Promise<void> {
         const currentOrder = viewerRef.current?.getFirstVisibleOrder() ?? 0;

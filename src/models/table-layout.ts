@@ -8,6 +8,8 @@ export interface TableLayout {
 const CHARACTER_WIDTH = 7.6;
 const CELL_PADDING = 22;
 const MAX_COLUMN_WIDTH = 220;
+/** Keeps a column within the screen at large text sizes. */
+const MAX_COLUMN_SHARE = 0.85;
 /** Below this width, a column of sentences wraps into a strip too narrow to read. */
 const MIN_TEXT_COLUMN_WIDTH = 112;
 /** A longer word, such as a web address, may break, so that two columns always fit a phone. */
@@ -22,13 +24,13 @@ function estimateWidth(text: string): number {
     return Math.min(characterCount * CHARACTER_WIDTH + CELL_PADDING, MAX_COLUMN_WIDTH);
 }
 
-function measureColumn(cells: string[]): { minimum: number; preferred: number } {
+function measureColumn(cells: string[]): { minimum: number; preferred: number; textLength: number } {
     const preferred = Math.max(...cells.map(estimateWidth));
     const words = cells.flatMap((cell) => cell.replace(FULL_WIDTH_PATTERN, " ").split(/[\s-]+/));
     const longestWord = words.reduce((longest, word) => (word.length > longest.length ? word : longest), "");
     const readableWidth = Math.min(preferred / 2, MIN_TEXT_COLUMN_WIDTH);
     const wordWidth = Math.min(estimateWidth(longestWord), MAX_UNBROKEN_WORD_WIDTH);
-    return { minimum: Math.max(wordWidth, readableWidth), preferred };
+    return { minimum: Math.max(wordWidth, readableWidth), preferred, textLength: cells.join(" ").length + 1 };
 }
 
 function sumValues(values: number[]): number {
@@ -41,11 +43,14 @@ export function computeTableLayout(tableCells: string[][], contentWidth: number)
     const columns = (sampleRows[0] ?? []).map((_, index) => measureColumn(sampleRows.map((row) => row[index] ?? "")));
     const spareWidth = contentWidth - sumValues(columns.map((column) => column.minimum));
     if (spareWidth < 0) {
-        return { columnWidths: columns.map((column) => column.preferred), isWide: true };
+        return {
+            columnWidths: columns.map((column) => Math.min(column.preferred, contentWidth * MAX_COLUMN_SHARE)),
+            isWide: true,
+        };
     }
-    const preferredTotal = sumValues(columns.map((column) => column.preferred));
+    const totalTextLength = sumValues(columns.map((column) => column.textLength));
     return {
-        columnWidths: columns.map(({ minimum, preferred }) => minimum + (spareWidth * preferred) / preferredTotal),
+        columnWidths: columns.map(({ minimum, textLength }) => minimum + (spareWidth * textLength) / totalTextLength),
         isWide: false,
     };
 }

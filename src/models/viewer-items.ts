@@ -54,8 +54,11 @@ export interface ViewerItemOptions {
     showsPageDividers: boolean;
 }
 
-/** A table that scrolls sideways is cut into blocks of this many rows, each under a copy of the header. */
-export const WIDE_TABLE_BLOCK_ROW_COUNT = 12;
+/** A table that scrolls sideways is cut into blocks of this many rows, each under a copy of its header. */
+export const WIDE_TABLE_BLOCK_ROW_COUNT = 20;
+
+// A cell without a letter is empty or a number, so its row is data.
+const LETTER_PATTERN = /[A-Za-z\u00c0-\u1fff\u3040-\ud7ff]/;
 
 function createTableItems(
     section: ViewerSection,
@@ -66,9 +69,10 @@ function createTableItems(
     const layout = computeTableLayout(tableCells, contentWidth);
     const rows = tableCells.map((cells, index) => ({ index, cells, companionCells: companion?.tableCells?.[index] }));
     const blockRowCount = layout.isWide ? WIDE_TABLE_BLOCK_ROW_COUNT : 1;
+    const hasHeader = tableCells[0]?.slice(1).every((cell) => LETTER_PATTERN.test(cell));
     const items: TableItem[] = [];
     for (let start = 0; start < rows.length; start += blockRowCount) {
-        const repeatedHeader = layout.isWide && start > 0 ? rows.slice(0, 1) : [];
+        const repeatedHeader = layout.isWide && hasHeader && start > 0 ? rows.slice(0, 1) : [];
         items.push({
             type: "table",
             key: `table-${section.order}-${start}`,

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useImperativeHandle, useRef, type ReactNode, type Ref } from "react";
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
 import { View } from "react-native";
 
 import type { TextMarks } from "@/components/viewer/MarkedText";
@@ -15,13 +15,12 @@ import type { ViewerItem } from "@/models/viewer-items";
 const MATCH_TOP_MARGIN = 72;
 /** A match further than this into a long item is scrolled up to this distance. */
 const MAX_MATCH_OFFSET = 160;
-/** The first pass scrolls by estimated item heights; the second corrects that with the heights measured meanwhile. */
-const SCROLL_PASS_COUNT = 2;
 const VIEWABILITY_CONFIG = { minimumViewTime: 100 };
 
 export interface ViewerHandle {
     scrollToTarget(target: ViewerTarget): void;
     scrollToTop(): void;
+    getFirstVisibleIndex(): number;
     getFirstVisibleOrder(): number;
 }
 
@@ -59,22 +58,35 @@ export function SectionViewer({
     ...props
 }: SectionViewerProps): ReactNode {
     const listRef = useRef<FlashListRef<ViewerItem>>(null);
-    const latestTargetRef = useRef<ViewerTarget | null>(null);
+    const [jump, setJump] = useState({ count: 0, target: initialTarget });
     const scale = useTextScale();
 
-    async function scrollToTarget(target: ViewerTarget): Promise<void> {
+    function alignTarget(target: ViewerTarget): void {
         const { index } = target;
         const item = items[index];
-        latestTargetRef.current = target;
-        for (let pass = 0; item && pass < SCROLL_PASS_COUNT && latestTargetRef.current === target; pass++) {
-            const itemHeight = listRef.current?.getLayout(index)?.height ?? 0;
-            await listRef.current?.scrollToIndex({ index, viewOffset: getViewOffset(item, itemHeight, target) });
+        const list = listRef.current;
+        if (item && list) {
+            void list.scrollToIndex({
+                index,
+                viewOffset: getViewOffset(item, list.getLayout(index)?.height ?? 0, target),
+            });
+        }
+    }
+
+    function scrollToTarget(target: ViewerTarget): void {
+        const visibleRange = listRef.current?.computeVisibleIndices();
+        if (visibleRange && target.index >= visibleRange.startIndex && target.index <= visibleRange.endIndex) {
+            alignTarget(target);
+        } else {
+            // Scrolling across unmeasured items misses the target, so the list is mounted again at it.
+            setJump({ count: jump.count + 1, target });
         }
     }
 
     useImperativeHandle(ref, () => ({
         scrollToTarget,
         scrollToTop: () => listRef.current?.scrollToTop(),
+        getFirstVisibleIndex: () => listRef.current?.getFirstVisibleIndex() ?? 0,
         getFirstVisibleOrder: () => items[listRef.current?.getFirstVisibleIndex() ?? 0]?.order ?? 0,
     }));
 
@@ -93,6 +105,7 @@ export function SectionViewer({
 
     return (
         <FlashList
+            key={jump.count}
             ref={listRef}
             data={items}
             keyExtractor={(item) => item.key}
@@ -102,8 +115,8 @@ export function SectionViewer({
                     {renderContent(item, index)}
                 </View>
             )}
-            initialScrollIndex={initialTarget?.index}
-            onLoad={() => initialTarget && scrollToTarget(initialTarget)}
+            initialScrollIndex={jump.target?.index}
+            onLoad={() => jump.target && alignTarget(jump.target)}
             viewabilityConfig={VIEWABILITY_CONFIG}
             onViewableItemsChanged={({ viewableItems: [first] }) => first && props.onOrderChange?.(first.item.order)}
             onScroll={(event) => props.onScroll?.(event.nativeEvent.contentOffset.y)}

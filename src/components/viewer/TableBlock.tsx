@@ -10,11 +10,14 @@ interface TableBlockProps {
     scale: number;
 }
 
-function Row({ row, item: { layout }, marks, scale }: TableBlockProps & { row: TableRow }): ReactNode {
+function Row({ row, item: { layout, rows }, marks, scale }: TableBlockProps & { row: TableRow }): ReactNode {
     const { fontScale } = useWindowDimensions();
     const isHeader = row.index === 0;
+    const startsGrid = isHeader || (layout.isWide && row === rows[0]);
     return (
-        <View className={`flex-row border-b border-l border-divider ${isHeader ? "mt-2 border-t bg-surface" : ""}`}>
+        <View
+            className={`flex-row border-b border-l border-divider ${startsGrid ? "mt-2 border-t" : ""} ${isHeader ? "bg-surface" : ""}`}
+        >
             {layout.columnWidths.map((width, columnIndex) => {
                 const text = row.cells[columnIndex] ?? "";
                 const companionText = row.companionCells?.[columnIndex];
