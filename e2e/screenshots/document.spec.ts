@@ -46,7 +46,7 @@ test("Document", async ({ page }) => {
         .getByRole("button", { name: /Open the passage/ })
         .last()
         .click();
-    await expect(getButton(page, "To the top")).toBeVisible();
+    await expect(page.getByRole("heading", { name: "Residential lease", exact: true })).toBeVisible();
     await captureScreen(page, "document-passage");
     await goBack(page, 2);
     await captureScreen(page, "document", { isMain: true });

@@ -4,13 +4,11 @@ import { usePreferences } from "@/context/preferences-context";
 import { useLanguagePicker } from "@/hooks/use-language-picker";
 import type { LanguageCode } from "@/models/api";
 import { getRecognitionScript, type RecognitionLanguage } from "@/models/recognition-script";
-import { getDeviceLanguage, getInlineLanguageName, getLanguageName } from "@/utils/languages";
+import { getDeviceLanguage, getLanguageName } from "@/utils/languages";
 
 interface ScanLanguage {
     /** Null until the user has chosen one; the phone's language is no guide to a foreign page's. */
     languageName: string | null;
-    /** The same name as it stands inside a sentence. */
-    inlineLanguageName: string | null;
     isUnreadable: boolean;
     chooseLanguage(): Promise<LanguageCode | null>;
     /** Returns the language, asking if none was chosen. Null means that the user declined or it is unreadable. */
@@ -28,6 +26,7 @@ export function useScanLanguage(): ScanLanguage {
         const language = await pickLanguage({
             title: t("scan.language.title"),
             selectedCode: scanLanguage,
+            getNote: (code) => (getRecognitionScript(code) ? null : t("scan.language.unreadableBadge")),
             suggestedCodes: [scanLanguage ?? getDeviceLanguage(), getDeviceLanguage(), "en"],
         });
         if (language) {
@@ -45,7 +44,6 @@ export function useScanLanguage(): ScanLanguage {
     const isUnreadable = scanLanguage !== null && getRecognitionScript(scanLanguage) === null;
     return {
         languageName: scanLanguage && getLanguageName(scanLanguage),
-        inlineLanguageName: scanLanguage && getInlineLanguageName(scanLanguage),
         isUnreadable,
         chooseLanguage,
         requireLanguage,

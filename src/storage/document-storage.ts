@@ -104,10 +104,14 @@ export async function adoptDocuments(store: Store, guestStore: Store): Promise<v
     for (const document of guestStore.documents.getAll()) {
         // The record goes first: writing it can fail on a full disk, and moving a directory cannot.
         await store.documents.put(document);
+        await store.readingPositions.putAll(() =>
+            guestStore.readingPositions.getAll().filter(({ id }) => id === document.id),
+        );
         const guestDirectory = getDocumentDirectory(guestStore, document.id);
         if (await store.files.exists(guestDirectory)) {
             await store.files.move(guestDirectory, getDocumentDirectory(store, document.id));
         }
         await guestStore.documents.remove([document.id]);
+        await guestStore.readingPositions.remove([document.id]);
     }
 }

@@ -71,13 +71,13 @@ it("shows a not-found answer with no citation and no list of members", async () 
     expect([screen.queryByRole("link"), screen.queryByText(/Nothing on this/)]).toEqual([null, null]);
 });
 
-it("copies an answer", async () => {
+it("copies an answer with its source", async () => {
     await showAnswer();
 
     fireEvent.press(screen.getByRole("button", { name: "Copy answer" }));
 
     await screen.findByText("Copied");
-    expect(setStringAsync).toHaveBeenCalledWith("It is due monthly.");
+    expect(setStringAsync).toHaveBeenCalledWith("It is due monthly. (Parkallee · § 4.2 · p. 3)");
 });
 
 it("replaces the input with a warning when the Channel has one Document left", async () => {

@@ -54,7 +54,7 @@ describe("QuotaNote", () => {
         [{ used: 1, uncountedCount: 1, countedCount: 1 }, "Uses 1 of your 2 documents this month"],
         [{ used: 2, uncountedCount: 1 }, "No documents left this month. AI resumes on February 4."],
         [{ used: 1, uncountedCount: 2 }, "Needs 2 documents, and you have 1 left until February 4."],
-        [{ used: 0, uncountedCount: 3 }, "Needs 3 documents, and your plan has 2 a month."],
+        [{ used: 0, uncountedCount: 3 }, "This counts as 3 documents, and your plan has 2 a month."],
     ])("for %j says %j", async (usage, expectedText) => {
         await renderNote(usage);
 
@@ -110,7 +110,7 @@ describe("UpgradeSheet", () => {
     it.each([
         ["quota", { used: 2 }, "You’ve used both free documents this month"],
         ["quota", { plan: "pro", used: 50 }, "You’ve used all 50 documents this month"],
-        ["quota", { used: 1 }, "Not enough documents left this month"],
+        ["quota", { used: 1 }, "This channel needs more documents than you have left"],
         ["fileSize", {}, "File too large for your plan"],
         ["export", {}, "PDF export needs Pro or Max"],
     ])("for the reason %s and %j is titled %j", async (reason, usage, expectedTitle) => {

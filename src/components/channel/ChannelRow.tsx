@@ -24,42 +24,45 @@ export function ChannelRow({ channel }: { channel: ChannelRecord }): ReactNode {
     const deleteChannel = useDeleteChannel(channel);
     return (
         <SwipeToDelete onDelete={() => deleteChannel()}>
-            <View className="flex-row items-center bg-canvas pr-1">
-                <Pressable
-                    role="button"
-                    onPress={() => router.push({ pathname: "/channels/[id]", params: { id } })}
-                    onLongPress={showMenu}
-                    className="flex-1 flex-row items-center gap-3 py-3 pl-4 active:opacity-60"
-                >
-                    <ChannelIcon />
-                    <View className="flex-1 gap-0.5">
-                        <AppText variant="rowTitle" numberOfLines={2} style={{ textAlign: "left" }}>
-                            {name}
-                        </AppText>
-                        <AppText variant="meta" color="foregroundSecondary">
-                            {joinMetadata([
-                                t("channels.documentCount", { count: documentIds.length }),
-                                formatRecentDate(createdAt, now),
-                            ])}
-                        </AppText>
-                        {hasEnoughMembers(documentIds) ? (
-                            <AppText variant="meta" color="foregroundSecondary" numberOfLines={1}>
-                                {members.map((member) => member.title).join(t("chat.titleSeparator"))}
+            {(isSwiping) => (
+                <View className="flex-row items-center bg-canvas pr-1">
+                    <Pressable
+                        role="button"
+                        disabled={isSwiping}
+                        onPress={() => router.push({ pathname: "/channels/[id]", params: { id } })}
+                        onLongPress={showMenu}
+                        className="flex-1 flex-row items-center gap-3 py-3 pl-4 active:opacity-60"
+                    >
+                        <ChannelIcon />
+                        <View className="flex-1 gap-0.5">
+                            <AppText variant="rowTitle" numberOfLines={2} style={{ textAlign: "left" }}>
+                                {name}
                             </AppText>
-                        ) : (
-                            <View className="flex-row pt-0.5">
-                                <Badge tone="warning" label={t("channels.chatPaused")} />
-                            </View>
-                        )}
-                    </View>
-                </Pressable>
-                <IconButton
-                    icon="ellipsis-horizontal"
-                    size={20}
-                    label={t("channels.actions", { name })}
-                    onPress={showMenu}
-                />
-            </View>
+                            <AppText variant="meta" color="foregroundSecondary">
+                                {joinMetadata([
+                                    t("channels.documentCount", { count: documentIds.length }),
+                                    formatRecentDate(createdAt, now),
+                                ])}
+                            </AppText>
+                            {hasEnoughMembers(documentIds) ? (
+                                <AppText variant="meta" color="foregroundSecondary" numberOfLines={1}>
+                                    {members.map((member) => member.title).join(t("chat.titleSeparator"))}
+                                </AppText>
+                            ) : (
+                                <View className="flex-row pt-0.5">
+                                    <Badge tone="warning" label={t("channels.chatPaused")} />
+                                </View>
+                            )}
+                        </View>
+                    </Pressable>
+                    <IconButton
+                        icon="ellipsis-horizontal"
+                        size={20}
+                        label={t("channels.actions", { name })}
+                        onPress={showMenu}
+                    />
+                </View>
+            )}
         </SwipeToDelete>
     );
 }

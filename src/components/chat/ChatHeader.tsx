@@ -34,6 +34,7 @@ export function ChatHeader({ scope, hasHistory }: { scope: ChatScope; hasHistory
 
     return (
         <ScreenHeader
+            hasDivider={hasHistory}
             title={scope.title}
             subtitle={isChannel ? t("channels.documentCount", { count: scope.documentIds.length }) : t("chat.title")}
         >

@@ -57,7 +57,7 @@ export function CitationChip({ citation }: { citation: Citation }): ReactNode {
         >
             <View className={`${CHIP_CLASS_NAME} ${isVerified ? "bg-primary-container" : "bg-warning-container"}`}>
                 {!isVerified && <Icon name="alert-circle-outline" size={14} color="warning" />}
-                <AppText {...textProps} className="max-w-52 shrink">
+                <AppText {...textProps} className="max-w-40 shrink">
                     {document.title}
                 </AppText>
                 <AppText {...textProps} className="shrink-0">

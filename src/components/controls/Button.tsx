@@ -10,6 +10,7 @@ const VARIANTS = {
     primary: { className: "bg-primary", color: "onPrimary" },
     secondary: { className: "bg-primary-container", color: "primary" },
     text: { className: "", color: "primary" },
+    dangerText: { className: "", color: "danger" },
     danger: { className: "bg-danger", color: "canvas" },
 } satisfies Record<string, { className: string; color: ColorName }>;
 

@@ -1,8 +1,11 @@
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
+
+/** Above this system text scale, a value beside the label would break the label's words. */
+const MAX_INLINE_VALUE_FONT_SCALE = 1.3;
 
 export interface ListRowProps {
     label: string;
@@ -31,6 +34,7 @@ export function ListRow(props: ListRowProps): ReactNode {
         hasChevron = true,
     } = props;
     const isOption = isSelected !== undefined;
+    const isValueStacked = useWindowDimensions().fontScale > MAX_INLINE_VALUE_FONT_SCALE;
     return (
         <Pressable
             role={isOption ? "radio" : "button"}
@@ -42,13 +46,14 @@ export function ListRow(props: ListRowProps): ReactNode {
             {icon && <Icon name={icon} color={isDestructive ? "danger" : undefined} />}
             <View className="flex-1 gap-0.5">
                 <AppText color={isDestructive ? "danger" : "foreground"}>{label}</AppText>
+                {value && isValueStacked ? <AppText color="foregroundSecondary">{value}</AppText> : null}
                 {description ? (
                     <AppText variant="meta" color="foregroundSecondary">
                         {description}
                     </AppText>
                 ) : null}
             </View>
-            {value ? (
+            {value && !isValueStacked ? (
                 <AppText color="foregroundSecondary" className="max-w-[45%] text-right">
                     {value}
                 </AppText>

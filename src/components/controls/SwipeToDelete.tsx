@@ -1,4 +1,4 @@
-import { useRef, useState, type PropsWithChildren, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -6,19 +6,24 @@ import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/R
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 
+interface SwipeToDeleteProps {
+    onDelete(): void;
+    /** Renders the row, which must ignore presses during a swipe: lifting the finger would count as one. */
+    children(isSwiping: boolean): ReactNode;
+}
+
 /** Calls `onDelete`, which should ask for confirmation, when the row is swiped left. Offer a menu entry as well. */
-export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDelete(): void }>): ReactNode {
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactNode {
     const { t } = useTranslation();
     const swipeableRef = useRef<SwipeableMethods>(null);
-    // While the row is dragged it takes no touches, so that lifting the finger does not count as a tap.
-    const [isDragging, setIsDragging] = useState(false);
+    const [isSwiping, setIsSwiping] = useState(false);
     return (
         <Swipeable
             ref={swipeableRef}
             overshootRight={false}
             rightThreshold={64}
-            onSwipeableOpenStartDrag={() => setIsDragging(true)}
-            onSwipeableWillClose={() => setIsDragging(false)}
+            onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+            onSwipeableClose={() => setIsSwiping(false)}
             onSwipeableOpen={() => {
                 swipeableRef.current?.close();
                 onDelete();
@@ -32,9 +37,7 @@ export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDele
                 </View>
             )}
         >
-            <View collapsable={false} style={{ pointerEvents: isDragging ? "none" : "auto" }}>
-                {children}
-            </View>
+            {children(isSwiping)}
         </Swipeable>
     );
 }

@@ -62,7 +62,7 @@ export function DocumentReader({ document, sections, passage }: DocumentReaderPr
             {isFinding ? (
                 <FindBar find={find} />
             ) : (
-                <ScreenHeader title={isOverviewHidden ? document.title : undefined}>
+                <ScreenHeader hasDivider={isOverviewHidden} title={isOverviewHidden ? document.title : undefined}>
                     <IconButton icon="list-outline" label={t("viewer.outline")} onPress={openOutline} />
                     <IconButton icon="search-outline" label={t("viewer.find")} onPress={() => find.setQuery("")} />
                     <IconButton icon="ellipsis-horizontal" label={t("common.more")} onPress={openMenu} />
@@ -80,7 +80,7 @@ export function DocumentReader({ document, sections, passage }: DocumentReaderPr
                 onOrderChange={passage ? undefined : saveOrder}
                 onScroll={(offset) => setIsOverviewHidden(offset > OVERVIEW_SCROLL_OFFSET)}
             />
-            {isOverviewHidden && !isFinding && <Toolbar actions={[...aiActions, overviewAction]} />}
+            {isOverviewHidden && !isFinding && !passage && <Toolbar actions={[...aiActions, overviewAction]} />}
         </>
     );
 }

@@ -23,7 +23,7 @@ export function FailedDocument({ document }: { document: DocumentRecord }): Reac
                 message={t("document.noTextMessage", { title: document.title })}
             >
                 <Button icon="scan-outline" label={t("document.tryScan")} onPress={() => router.replace("/scan")} />
-                <Button variant="text" label={t("common.delete")} onPress={() => deleteDocument(goBack)} />
+                <Button variant="dangerText" label={t("common.delete")} onPress={() => deleteDocument(goBack)} />
             </EmptyState>
         </>
     );

@@ -5,6 +5,7 @@ import { Keyboard, Pressable, View } from "react-native";
 
 import { SearchField } from "@/components/controls/SearchField";
 import { AppText } from "@/components/ui/AppText";
+import { Badge } from "@/components/ui/Badge";
 import { GroupLabel } from "@/components/ui/GroupLabel";
 import { Icon } from "@/components/ui/Icon";
 import type { LanguageCode } from "@/models/api";
@@ -18,22 +19,24 @@ export interface LanguageListProps {
     onSelect(code: LanguageCode): void;
     /** Scrolls with the list, and is hidden during a search. */
     header?: ReactNode;
+    /** Returns a remark to show at the end of a language's row. */
+    getNote?(code: LanguageCode): string | null;
 }
 
-function LanguageRow({
-    language,
-    isSelected,
-    onPress,
-}: {
+interface LanguageRowProps {
     language: Language;
     isSelected: boolean;
+    note?: string | null;
     onPress(): void;
-}): ReactNode {
+}
+
+function LanguageRow({ language, isSelected, note, onPress }: LanguageRowProps): ReactNode {
     const { name, nativeName } = language;
     return (
         <Pressable
             role="radio"
             aria-label={name}
+            accessibilityHint={note ?? undefined}
             aria-checked={isSelected}
             onPress={onPress}
             className="mx-4 min-h-13 flex-row items-center gap-2 border-b border-divider py-2 active:opacity-60"
@@ -48,13 +51,20 @@ function LanguageRow({
                     </AppText>
                 )}
             </View>
+            {note ? <Badge tone="neutral" label={note} /> : null}
             {isSelected && <Icon name="checkmark" color="primary" />}
         </Pressable>
     );
 }
 
 /** All target languages, searchable by their interface, English and native names. */
-export function LanguageList({ selectedCode, suggestedCodes, onSelect, header }: LanguageListProps): ReactNode {
+export function LanguageList({
+    selectedCode,
+    suggestedCodes,
+    onSelect,
+    header,
+    getNote,
+}: LanguageListProps): ReactNode {
     const { t } = useTranslation();
     const [query, setQuery] = useState("");
     const languages = listLanguages();
@@ -89,6 +99,7 @@ export function LanguageList({ selectedCode, suggestedCodes, onSelect, header }:
                     ) : (
                         <LanguageRow
                             language={item}
+                            note={getNote?.(item.code)}
                             isSelected={item.code === selectedCode}
                             onPress={() => {
                                 Keyboard.dismiss();

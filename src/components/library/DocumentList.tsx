@@ -9,6 +9,7 @@ import { FLOATING_BUTTON_CLEARANCE } from "@/components/controls/FloatingButton"
 import { SearchField } from "@/components/controls/SearchField";
 import { DocumentRow } from "@/components/library/DocumentRow";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { RowDivider } from "@/components/ui/RowDivider";
 import { useSession } from "@/context/session-context";
 import { useRecords } from "@/hooks/use-records";
 import { useRefresh } from "@/hooks/use-sync";
@@ -56,6 +57,7 @@ export function DocumentList({ documents }: { documents: DocumentRecord[] }): Re
                     renderItem={({ item }) => (
                         <DocumentRow document={item} results={resultsByDocumentId.get(item.id) ?? NO_RESULTS} />
                     )}
+                    ItemSeparatorComponent={RowDivider}
                     // Otherwise a new Document would be inserted above the visible area.
                     maintainVisibleContentPosition={{ disabled: true }}
                     keyboardDismissMode="on-drag"

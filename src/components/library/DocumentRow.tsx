@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
+import { IconButton } from "@/components/controls/IconButton";
 import { SwipeToDelete } from "@/components/controls/SwipeToDelete";
 import { TypeIcon } from "@/components/document/TypeIcon";
 import { DocumentStatus } from "@/components/library/DocumentStatus";
@@ -15,7 +16,7 @@ import type { ResultRecord } from "@/models/result";
 import { formatRecentDate, joinMetadata } from "@/utils/format";
 import { getDetectedLanguageName } from "@/utils/languages";
 
-/** A Library row. A swipe, a long press and a screen reader's actions each lead to Delete. */
+/** A Library row. A swipe, its menu and a screen reader's actions each lead to Delete. */
 export function DocumentRow({ document, results }: { document: DocumentRecord; results: ResultRecord[] }): ReactNode {
     const { t } = useTranslation();
     const now = useCurrentDate();
@@ -40,29 +41,33 @@ export function DocumentRow({ document, results }: { document: DocumentRecord; r
 
     return (
         <SwipeToDelete onDelete={deleteDocument}>
-            <Pressable
-                role="button"
-                onPress={() => router.push({ pathname: "/documents/[id]", params: { id: document.id } })}
-                onLongPress={openMenu}
-                accessibilityActions={[{ name: "delete", label: t("common.delete") }]}
-                onAccessibilityAction={() => deleteDocument()}
-                className="bg-canvas px-4 active:bg-surface"
-            >
-                <View className="flex-row items-center gap-3 border-b border-divider py-3.5">
-                    <TypeIcon sourceType={document.sourceType} />
-                    <View className="flex-1 gap-0.5">
-                        <AppText variant="rowTitle" numberOfLines={2} style={{ textAlign: "left" }}>
-                            {document.title}
-                        </AppText>
-                        <AppText variant="meta" color="foregroundSecondary">
-                            {metadata}
-                        </AppText>
-                        <View className="flex-row flex-wrap gap-1.5 pt-1">
-                            <DocumentStatus document={document} results={results} />
+            {(isSwiping) => (
+                <View className="flex-row items-center bg-canvas pr-1">
+                    <Pressable
+                        role="button"
+                        disabled={isSwiping}
+                        onPress={() => router.push({ pathname: "/documents/[id]", params: { id: document.id } })}
+                        onLongPress={openMenu}
+                        accessibilityActions={[{ name: "delete", label: t("common.delete") }]}
+                        onAccessibilityAction={() => deleteDocument()}
+                        className="flex-1 flex-row items-center gap-3 py-3.5 pl-4 active:opacity-60"
+                    >
+                        <TypeIcon sourceType={document.sourceType} />
+                        <View className="flex-1 gap-0.5">
+                            <AppText variant="rowTitle" numberOfLines={2} style={{ textAlign: "left" }}>
+                                {document.title}
+                            </AppText>
+                            <AppText variant="meta" color="foregroundSecondary">
+                                {metadata}
+                            </AppText>
+                            <View className="flex-row flex-wrap gap-1.5 pt-1">
+                                <DocumentStatus document={document} results={results} />
+                            </View>
                         </View>
-                    </View>
+                    </Pressable>
+                    <IconButton icon="ellipsis-horizontal" size={20} label={t("common.more")} onPress={openMenu} />
                 </View>
-            </Pressable>
+            )}
         </SwipeToDelete>
     );
 }

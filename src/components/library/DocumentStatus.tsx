@@ -59,5 +59,13 @@ export function DocumentStatus({
     if (labels.length === 0) {
         return <Badge tone="neutral" label={t("library.ready")} />;
     }
-    return [...new Set(labels)].slice(0, MAX_BADGE_COUNT).map((label) => <Badge key={label} label={label} />);
+    return [...new Set(labels)]
+        .slice(0, MAX_BADGE_COUNT)
+        .map((label) => (
+            <Badge
+                key={label}
+                label={label}
+                icon={label === t("library.summary") ? "sparkles-outline" : "language-outline"}
+            />
+        ));
 }

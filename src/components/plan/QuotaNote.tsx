@@ -1,7 +1,11 @@
 import { t } from "i18next";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
+import { TextAction } from "@/components/controls/TextAction";
+import { UpgradeSheet } from "@/components/plan/UpgradeSheet";
 import { AppText } from "@/components/ui/AppText";
+import { useOverlays } from "@/context/overlay-context";
 import { useSession } from "@/context/session-context";
 import { useQuota } from "@/hooks/use-quota";
 import { useRecords } from "@/hooks/use-records";
@@ -23,6 +27,7 @@ function describeCharge(count: number, { limit, remainingCount, resetsAt }: Quot
 
 /** Tells what an AI action on `documentIds` takes from the quota, or nothing if it is free of charge. */
 export function QuotaNote({ documentIds }: { documentIds: string[] }): ReactNode {
+    const { openSheet } = useOverlays();
     const quota = useQuota();
     const documents = useRecords(useSession().store.documents);
     const uncountedCount = documents.filter(
@@ -31,10 +36,18 @@ export function QuotaNote({ documentIds }: { documentIds: string[] }): ReactNode
     if (!quota || uncountedCount === 0) {
         return null;
     }
-    const color = uncountedCount > quota.remainingCount ? "warning" : "foregroundSecondary";
+    const isShort = uncountedCount > quota.remainingCount;
     return (
-        <AppText variant="meta" color={color} className="text-center">
-            {describeCharge(uncountedCount, quota)}
-        </AppText>
+        <View className="items-center">
+            <AppText variant="meta" color={isShort ? "warning" : "foregroundSecondary"} className="text-center">
+                {describeCharge(uncountedCount, quota)}
+            </AppText>
+            {isShort && (
+                <TextAction
+                    label={t("quota.seePlans")}
+                    onPress={() => void openSheet(() => <UpgradeSheet reason="quota" />)}
+                />
+            )}
+        </View>
     );
 }

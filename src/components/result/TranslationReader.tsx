@@ -84,6 +84,7 @@ export function TranslationReader({
                             }
                         />
                     )}
+                    <View className="mt-1 h-px bg-divider" />
                 </>
             )}
             {mode !== "translation" && !sourceQuery.data ? (

@@ -14,14 +14,14 @@ interface ScanLanguagePromptProps extends PropsWithChildren {
 /** Introduces text recognition, or refuses the chosen language, above the language and `children` as the actions. */
 export function ScanLanguagePrompt({ title, message, children }: ScanLanguagePromptProps): ReactNode {
     const { t } = useTranslation();
-    const { inlineLanguageName, isUnreadable } = useScanLanguage();
+    const { languageName, isUnreadable } = useScanLanguage();
     return (
         <>
             {isUnreadable ? (
                 <EmptyState
                     icon="language-outline"
                     tone="warning"
-                    title={t("scan.language.unreadableTitle", { language: inlineLanguageName })}
+                    title={t("scan.language.unreadableTitle", { language: languageName })}
                     message={t("scan.language.unreadableMessage")}
                 />
             ) : (

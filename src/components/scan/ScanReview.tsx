@@ -29,7 +29,7 @@ interface ScanReviewProps {
 /** A scan with pages: the selected one large, all as thumbnails, and what they use of the limits. */
 export function ScanReview({ pages, selectedPageId, editor, onFinish }: ScanReviewProps): ReactNode {
     const { t } = useTranslation();
-    const { inlineLanguageName, isUnreadable, requireLanguage } = useScanLanguage();
+    const { languageName, isUnreadable, requireLanguage } = useScanLanguage();
     const maxSizeBytes = useMaxFileSizeBytes();
     const sizeBytes = getScanSizeBytes(pages);
     const isOverLimit = sizeBytes > maxSizeBytes;
@@ -57,10 +57,7 @@ export function ScanReview({ pages, selectedPageId, editor, onFinish }: ScanRevi
             <ScrollView contentContainerStyle={{ flexGrow: 1, gap: 12, paddingHorizontal: 16, paddingBottom: 12 }}>
                 <ScanLanguageRow />
                 {isUnreadable && (
-                    <Notice
-                        tone="warning"
-                        message={t("scan.language.unreadableNotice", { language: inlineLanguageName })}
-                    />
+                    <Notice tone="warning" message={t("scan.language.unreadableNotice", { language: languageName })} />
                 )}
                 <ScanLimitNotice pages={pages} />
                 <View

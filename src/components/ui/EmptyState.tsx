@@ -48,7 +48,11 @@ export function EmptyState({
                     {title}
                 </AppText>
             ) : null}
-            <AppText variant="message" color="foregroundSecondary" className="max-w-72 text-center">
+            <AppText
+                variant="message"
+                color="foregroundSecondary"
+                className={`text-center ${title ? "max-w-72" : "max-w-62"}`}
+            >
                 {message}
             </AppText>
             {children ? <View className="mt-4 max-w-80 min-w-52 gap-1">{children}</View> : null}

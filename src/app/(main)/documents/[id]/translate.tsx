@@ -22,6 +22,9 @@ import { matchLanguage } from "@/utils/languages";
 /** Below this window height, at the system text size, the options scroll with the list so that it keeps some room. */
 const MIN_PINNED_LAYOUT_HEIGHT = 560;
 
+/** Suggested until the user has a language of their own that differs from the Document's. */
+const COMMON_LANGUAGES: LanguageCode[] = ["en", "es", "fr", "de", "zh-Hans"];
+
 function TranslateForm({ document }: { document: DocumentRecord }): ReactNode {
     const { t } = useTranslation();
     const { suggestedCodes, rememberLanguage } = useSuggestedLanguages();
@@ -85,7 +88,11 @@ function TranslateForm({ document }: { document: DocumentRecord }): ReactNode {
             {!isCompact && languageOptions}
             <LanguageList
                 selectedCode={targetCode}
-                suggestedCodes={otherSuggestedCodes}
+                suggestedCodes={
+                    otherSuggestedCodes.length > 0
+                        ? otherSuggestedCodes
+                        : COMMON_LANGUAGES.filter((code) => code !== sourceCode)
+                }
                 onSelect={setChosenCode}
                 header={isCompact && languageOptions}
             />
