@@ -162,6 +162,18 @@ describe("PUT /results/:id/glossary", () => {
         expect(listRenderings(await waitUntilFinished(started))).toEqual(Array(10).fill("Mietvertrag"));
     });
 
+    it("keeps the earlier translation, with a warning, if Gemini blocks the new one", async () => {
+        const started = await startTranslation(buildSections([TERM_SENTENCE]));
+        await waitUntilFinished(started);
+        gemini.setBehavior({ failures: ["refuse"], failOnText: "binds" });
+
+        await editGlossary(started, EDIT);
+
+        expect((await waitUntilFinished(started)).sections).toMatchObject([
+            { text: `[de] ${TERM_SENTENCE}`, warnings: [{ code: "term_mismatch", values: [EDIT.term] }] },
+        ]);
+    });
+
     it("refuses a summary", async () => {
         const started = await harness.startSummary(buildSections([TERM_SENTENCE]));
 

@@ -1,6 +1,7 @@
 import { getLanguageName } from "../../languages.js";
 import type { Section } from "../documents/schemas.js";
 import type { ResultResponse, ResultSection, SectionWarning } from "../results/schemas.js";
+import { isUntranslated } from "../results/warnings.js";
 import { getDistinctCharacters, renderFontProbe } from "./font-probe.js";
 import { getLabels, type Labels } from "./labels.js";
 import { html, type Markup } from "./markup.js";
@@ -111,8 +112,7 @@ function renderWarnings(layout: Layout, warnings: SectionWarning[]): Markup | un
     if (warnings.length === 0) {
         return undefined;
     }
-    const isUntranslated = warnings.some(({ code }) => code === "untranslated" || code === "blocked");
-    const note = isUntranslated ? layout.labels.notTranslated : layout.labels.checkOriginal;
+    const note = isUntranslated(warnings) ? layout.labels.notTranslated : layout.labels.checkOriginal;
     const values = warnings.flatMap((warning) => warning.values);
     return renderLabel(layout, "warning", [note, ...values].join(" · "));
 }

@@ -30,29 +30,29 @@ export async function findInconsistentOrders({ result, sections }: ResultRun): P
                 .join("\n"),
         );
         const entries = glossary.filter(({ term }) => pageText.includes(getTermKey(term)));
-        const inconsistentRows = rows.filter(({ order, content }) =>
-            isInconsistent(sections[order], content, entries, result.targetLanguage),
+        const inconsistentRows = rows.filter(
+            ({ order, content }) =>
+                listUnreportedTerms(sections[order], content, entries, result.targetLanguage).length > 0,
         );
         orders.push(...inconsistentRows.map(({ order }) => order));
     }
     return orders;
 }
 
-function isInconsistent(
+/** Returns the terms of `source` whose rendering `translation` lacks, except those that its warnings name. */
+export function listUnreportedTerms(
     source: Section | undefined,
     translation: SectionContent,
     glossary: GlossaryEntry[],
     targetLanguage: string,
-): boolean {
+): string[] {
     const reportedTerms = translation.warnings.flatMap(({ values }) => values);
     const translatedTexts = listTexts(translation);
-    return (source ? listTexts(source) : []).some((sourceText, index) => {
+    const ignoredTerms = (source ? listTexts(source) : []).flatMap((sourceText, index) => {
         const translatedText = translatedTexts[index] ?? "";
-        return (
-            translatedText !== sourceText.trim() &&
-            findIgnoredTerms(glossary, sourceText, translatedText, targetLanguage).some(
-                (term) => !reportedTerms.includes(term),
-            )
-        );
+        return translatedText === sourceText.trim()
+            ? []
+            : findIgnoredTerms(glossary, sourceText, translatedText, targetLanguage);
     });
+    return ignoredTerms.filter((term) => !reportedTerms.includes(term));
 }

@@ -3,6 +3,7 @@ import { loadCheckpoints, saveGlossaryEntries, saveResultSections } from "../res
 import { ResultCheckpoint, ResultSectionRow } from "../results/model.js";
 import { commitResult, type ResultRun } from "../results/run.js";
 import type { GlossaryEntry } from "../results/schemas.js";
+import { restoreEarlierTranslations } from "./earlier-translations.js";
 import { extendGlossary } from "./glossary.js";
 import { listSegments, rebuildSection, type TranslatedSegment } from "./segments.js";
 import type { TranslatedChunk } from "./translate-batch.js";
@@ -39,11 +40,12 @@ export async function commitChunk(run: ResultRun, progress: Progress, chunk: Tra
     const { id: resultId, targetLanguage, totalCount } = run.result;
     // The translations are in document order, so each completed Section takes its own from the front.
     const translations = [...progress.partialTranslations, ...chunk.translations];
-    const sections = chunk.completedSections.map((section) =>
+    const rebuiltSections = chunk.completedSections.map((section) =>
         rebuildSection(section, translations.splice(0, listSegments(section).length), targetLanguage),
     );
-    const savedSegmentCount = sections.length > 0 ? 0 : progress.partialTranslations.length;
     const glossary = extendGlossary(progress.glossary, chunk.newTerms);
+    const sections = await restoreEarlierTranslations(run, rebuiltSections, glossary);
+    const savedSegmentCount = sections.length > 0 ? 0 : progress.partialTranslations.length;
     const savedTermCount = progress.glossary.length;
     // Sections that the final audit translates again are counted already.
     const completedCount = Math.min(progress.completedCount + sections.length, totalCount);

@@ -2,6 +2,7 @@ import { getLanguageScript } from "../../languages.js";
 import { splitText } from "../../split-text.js";
 import type { Section } from "../documents/schemas.js";
 import type { SectionContent, SectionWarning } from "../results/schemas.js";
+import { mergeWarnings } from "../results/warnings.js";
 
 export const MAX_CHUNK_LENGTH = 6_000;
 
@@ -90,11 +91,4 @@ function getSeparator(piece: string, targetLanguage: string): string {
         return whitespace;
     }
     return SCRIPTS_WITHOUT_SENTENCE_SPACING.has(getLanguageScript(targetLanguage)) ? "" : " ";
-}
-
-function mergeWarnings(warnings: SectionWarning[]): SectionWarning[] {
-    return [...new Set(warnings.map(({ code }) => code))].map((code) => ({
-        code,
-        values: [...new Set(warnings.flatMap((warning) => (warning.code === code ? warning.values : [])))],
-    }));
 }
