@@ -29,6 +29,10 @@ describe("removeRunningText", () => {
         expect(getRemainingTexts(pages)).toEqual([]);
     });
 
+    it("removes a Roman page number before the Arabic ones", () => {
+        expect(getRemainingTexts(["iii", "1", "2"].map((text) => [createSpan(text, 300, 770)]))).toEqual([]);
+    });
+
     it("keeps the header of a single page", () => {
         expect(getRemainingTexts([[createSpan("Lease", 50, 40)]])).toEqual(["Lease"]);
     });

@@ -108,6 +108,11 @@ function isRepeated(edgeLine: EdgeLine, neighbors: EdgeLine[], page: LayoutPage,
 /** Returns whether two lines are equal apart from the page number, or both carry it at one end. */
 function matches(first: EdgeLine, second: EdgeLine): boolean {
     const pageDistance = second.pageIndex - first.pageIndex;
+    // Front matter has Roman numbers, which do not count up to the Arabic ones after it.
+    const isRomanNumber = first.pattern === "" && first.numbers.length === 0;
+    if (isRomanNumber && getOuterNumbers(second).length > 0) {
+        return true;
+    }
     if (first.pattern === second.pattern && first.numbers.length === second.numbers.length) {
         return first.numbers.every((value, index) => [0, pageDistance].includes(second.numbers[index] - value));
     }
