@@ -9,7 +9,7 @@ import {
     goBack,
     test,
 } from "./support/app";
-import { createLongContract } from "./support/documents";
+import { createLongContract, waitForReadingPosition } from "./support/documents";
 
 async function findText(page, query) {
     await getButton(page, "Find").click();
@@ -30,11 +30,7 @@ test("a Document reopens where it was left", async ({ page }) => {
     await addFile(page, createLongContract("Long lease", 300));
     await findText(page, "Clause 200 ");
     await expect(page.getByTestId("highlight")).toBeInViewport();
-    await page.waitForFunction(() =>
-        Object.entries(localStorage).some(
-            ([key, json]) => key.includes("reading-positions") && JSON.parse(json).order > 190,
-        ),
-    );
+    await waitForReadingPosition(page, 190, 199);
     await getButton(page, "Close").click();
     await goBack(page);
 

@@ -14,3 +14,15 @@ export function createLongContract(title, clauseCount) {
     });
     return createTextFile(title, clauses.join("\n\n"));
 }
+
+/** Waits until a reading position between the Section orders `minimum` and `maximum` has been saved. */
+export async function waitForReadingPosition(page, minimum, maximum) {
+    await page.waitForFunction(
+        ([minimum, maximum]) =>
+            Object.entries(localStorage)
+                .filter(([key]) => key.includes("reading-positions"))
+                .map(([, json]) => JSON.parse(json).order)
+                .some((order) => order >= minimum && order <= maximum),
+        [minimum, maximum],
+    );
+}

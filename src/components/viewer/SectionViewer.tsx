@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
+import { startTransition, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
 import { View } from "react-native";
 
 import type { TextMarks } from "@/components/viewer/MarkedText";
@@ -15,6 +15,7 @@ import type { ViewerItem } from "@/models/viewer-items";
 const MATCH_TOP_MARGIN = 72;
 /** A match further than this into a long item is scrolled up to this distance. */
 const MAX_MATCH_OFFSET = 160;
+const DRAW_DISTANCE = 250;
 const VIEWABILITY_CONFIG = { minimumViewTime: 100 };
 
 export interface ViewerHandle {
@@ -79,7 +80,8 @@ export function SectionViewer({
             alignTarget(target);
         } else {
             // Scrolling across unmeasured items misses the target, so the list is mounted again at it.
-            setJump({ count: jump.count + 1, target });
+            // As a transition, that does not delay the keystroke or tap that caused it.
+            startTransition(() => setJump(({ count }) => ({ count: count + 1, target })));
         }
     }
 
@@ -108,6 +110,7 @@ export function SectionViewer({
             key={jump.count}
             ref={listRef}
             data={items}
+            drawDistance={DRAW_DISTANCE}
             keyExtractor={(item) => item.key}
             getItemType={(item) => (item.type === "text" ? item.section.kind : item.type)}
             renderItem={({ item, index }) => (
