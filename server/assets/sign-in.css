@@ -166,6 +166,10 @@ button,
     text-decoration: none;
 }
 
+.primary[hidden] {
+    display: none;
+}
+
 :is(button, .primary):is(:active, :disabled) {
     opacity: 0.6;
 }

@@ -5,6 +5,8 @@ const messages = JSON.parse(document.body.dataset.messages);
 const parameters = new URLSearchParams(location.search);
 const emailInput = document.getElementById("email");
 const codeInput = document.getElementById("code");
+const signInButton = document.getElementById("sign-in");
+const resendButton = document.getElementById("resend");
 
 const MESSAGE_BY_ERROR_CODE = {
     validation_failed: messages.invalidEmailError,
@@ -14,8 +16,16 @@ const MESSAGE_BY_ERROR_CODE = {
     rate_limited: messages.rateLimitedError,
 };
 
+/** After these errors no input can succeed until a new code is sent. */
+const FINAL_ERROR_CODES = ["expired_code", "too_many_attempts"];
+
 /** An error whose message is shown beside the input. */
-class FormError extends Error {}
+class FormError extends Error {
+    constructor(message, errorCode) {
+        super(message);
+        this.errorCode = errorCode;
+    }
+}
 
 function showStep(stepId) {
     for (const step of document.querySelectorAll("form, section")) {
@@ -29,6 +39,14 @@ function showFeedback(input, message, isError = false) {
     document.getElementById(`${input.id}-feedback`).textContent = message;
 }
 
+/** Clears the code, and makes either "Sign in" or "Send a new code" the main action. */
+function resetCodeStep({ needsNewCode }) {
+    codeInput.value = "";
+    codeInput.disabled = needsNewCode;
+    signInButton.hidden = needsNewCode;
+    resendButton.classList.toggle("primary", needsNewCode);
+}
+
 /** Shows the step that the history entry records, which survives a reload while the user is in their mail app. */
 function showCurrentStep() {
     if (!history.state) {
@@ -37,7 +55,7 @@ function showCurrentStep() {
     }
     emailInput.value = history.state.email;
     document.getElementById("recipient").textContent = history.state.email;
-    codeInput.value = "";
+    resetCodeStep({ needsNewCode: false });
     showFeedback(codeInput, "");
     showStep("code-step");
 }
@@ -59,7 +77,7 @@ async function postJson(path, body) {
     }
     const responseBody = await response.json();
     if (!response.ok) {
-        throw new FormError(MESSAGE_BY_ERROR_CODE[responseBody.code] ?? messages.unavailableError);
+        throw new FormError(MESSAGE_BY_ERROR_CODE[responseBody.code] ?? messages.unavailableError, responseBody.code);
     }
     return responseBody;
 }
@@ -111,18 +129,22 @@ function createListener(input, action) {
         setButtonsDisabled(true);
         try {
             await action();
+            setButtonsDisabled(false);
         } catch (error) {
+            setButtonsDisabled(false);
             showFeedback(input, error instanceof FormError ? error.message : messages.offlineError, true);
             input.select();
-        } finally {
-            setButtonsDisabled(false);
+            if (FINAL_ERROR_CODES.includes(error.errorCode)) {
+                resetCodeStep({ needsNewCode: true });
+                resendButton.focus();
+            }
         }
     };
 }
 
 emailInput.form.addEventListener("submit", createListener(emailInput, sendCode));
 codeInput.form.addEventListener("submit", createListener(codeInput, verifyCode));
-document.getElementById("resend").addEventListener("click", createListener(codeInput, resendCode));
+resendButton.addEventListener("click", createListener(codeInput, resendCode));
 document.getElementById("change-address").addEventListener("click", () => setAttempt(null));
 emailInput.addEventListener("input", () => showFeedback(emailInput, ""));
 codeInput.addEventListener("input", () => {

@@ -2,6 +2,7 @@ import { chromium, type Page } from "playwright-core";
 import { afterAll, describe, expect, it, onTestFinished } from "vitest";
 import { startMailServer } from "../../dev/mail-server.js";
 import { getChromiumPath } from "../../src/chromium.js";
+import { SignInAttempt } from "../../src/modules/auth/model.js";
 import { generateEmail } from "../support/factories.js";
 import { CODE_CHALLENGE, CODE_VERIFIER } from "../support/sign-in.js";
 import { startTestServer } from "../support/test-server.js";
@@ -59,6 +60,13 @@ async function waitForRedirect(page: Page) {
 
 const readAlert = (page: Page) => page.getByRole("alert").filter({ hasText: /./ }).textContent();
 
+async function submitExpiredCode(page: Page) {
+    const code = await requestCode(page);
+    await SignInAttempt.update({ expiresAt: new Date(0) }, { where: {} });
+    await submitCode(page, code);
+    await readAlert(page);
+}
+
 describe("the sign-in page", () => {
     it("redirects with an authorization code that yields a token", async () => {
         const page = await openPage();
@@ -109,6 +117,26 @@ describe("the sign-in page", () => {
         await submitCode(page, code === "000000" ? "000001" : "000000");
 
         expect(await readAlert(page)).toContain("That code isn’t right");
+    });
+
+    it("makes a new code the main action after an expired one", async () => {
+        const page = await openPage();
+
+        await submitExpiredCode(page);
+
+        expect(await page.locator(".primary:visible").allTextContents()).toEqual(["Send a new code"]);
+    });
+
+    it("accepts the new code after an expired one", async () => {
+        const page = await openPage();
+        await submitExpiredCode(page);
+        await page.getByRole("button", { name: "Send a new code" }).click();
+        await page.getByText("A new code is on its way.").waitFor();
+        const email = await page.locator("#recipient").innerText();
+
+        await submitCode(page, mailServer.getLatestMail(email)?.code ?? "");
+
+        expect((await waitForRedirect(page)).has("code")).toBe(true);
     });
 
     it("explains an incomplete address", async () => {

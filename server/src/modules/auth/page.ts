@@ -37,7 +37,7 @@ export function renderSignInPage(locale: Locale): string {
         <input id="code" inputmode="numeric" autocomplete="one-time-code" enterkeyhint="go" pattern="[0-9]{6}"
             aria-describedby="code-feedback" required>
         <p id="code-feedback" class="feedback" role="alert"></p>
-        <button class="primary">${messages.signInButton}</button>
+        <button id="sign-in" class="primary">${messages.signInButton}</button>
         <div class="alternatives">
             <button id="resend" type="button">${messages.resendButton}</button>
             <button id="change-address" type="button">${messages.changeAddressButton}</button>
