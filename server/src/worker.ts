@@ -1,5 +1,9 @@
+import { constants, getPriority, setPriority } from "node:os";
 import { createProductionContext, runEntryPoint, stopOnShutdown } from "./lifecycle.js";
 import { startWorkers } from "./plugins/workers.js";
+
+// On a host that also runs the API, requests go before background work. Only root may lower a nice value.
+setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 
 await runEntryPoint(async () => {
     const context = await createProductionContext();
