@@ -74,12 +74,12 @@ test("sign-in page: code step", async ({ page }) => {
     await submitStep(page, "Code", wrongCode);
     await captureFeedback(page, "code-locked", "Too many wrong tries");
 
+    await getButton(page, "Send a new code").click();
+    await captureFeedback(page, "code-resent", "on its way");
+
     await refuseNextRequest(page, "verify", 400, "expired_code");
     await submitStep(page, "Code", wrongCode);
     await captureFeedback(page, "code-expired", "has expired");
-
-    await getButton(page, "Send a new code").click();
-    await captureFeedback(page, "code-resent", "on its way");
 });
 
 test("sign-in page: finished", async ({ page }) => {
