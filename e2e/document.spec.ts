@@ -25,6 +25,18 @@ test("Find scrolls to a match deep in a long Document", async ({ page }) => {
     await expect(page.getByTestId("highlight")).toBeInViewport();
 });
 
+test("To the top returns from deep in a Document to its title", async ({ page }) => {
+    await continueAsGuest(page);
+    await addFile(page, createLongContract("Long lease", 300));
+    await findText(page, "Clause 200 ");
+    await expect(page.getByTestId("highlight")).toBeInViewport();
+    await getButton(page, "Close").click();
+
+    await getButton(page, "To the top").click();
+
+    await expect(getButton(page, "Long lease. Rename")).toBeInViewport();
+});
+
 test("a Document reopens where it was left", async ({ page }) => {
     await continueAsGuest(page);
     await addFile(page, createLongContract("Long lease", 300));

@@ -74,20 +74,29 @@ export function SectionViewer({
         }
     }
 
+    // Scrolling across unmeasured items misses the target, so the list is mounted again at it; null is the top.
+    // As a transition, that does not delay the keystroke or tap that caused it.
+    function jumpTo(target: ViewerTarget | null): void {
+        startTransition(() => setJump(({ count }) => ({ count: count + 1, target })));
+    }
+
+    function scrollToTop(): void {
+        jumpTo(null);
+        props.onScroll?.(0);
+    }
+
     function scrollToTarget(target: ViewerTarget): void {
         const visibleRange = listRef.current?.computeVisibleIndices();
         if (visibleRange && target.index >= visibleRange.startIndex && target.index <= visibleRange.endIndex) {
             alignTarget(target);
         } else {
-            // Scrolling across unmeasured items misses the target, so the list is mounted again at it.
-            // As a transition, that does not delay the keystroke or tap that caused it.
-            startTransition(() => setJump(({ count }) => ({ count: count + 1, target })));
+            jumpTo(target);
         }
     }
 
     useImperativeHandle(ref, () => ({
         scrollToTarget,
-        scrollToTop: () => listRef.current?.scrollToTop(),
+        scrollToTop,
         getFirstVisibleIndex: () => listRef.current?.getFirstVisibleIndex() ?? 0,
         getFirstVisibleOrder: () => items[listRef.current?.getFirstVisibleIndex() ?? 0]?.order ?? 0,
     }));
