@@ -27,6 +27,5 @@
     --color-warning: var(--warning);
     --color-warning-container: var(--warningContainer);
     --color-danger: var(--danger);
-    --color-danger-container: var(--dangerContainer);
     --color-scrim: var(--scrim);
 }

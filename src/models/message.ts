@@ -40,11 +40,6 @@ export function isUnsent(message: MessageRecord): boolean {
     return message.revision === UNSENT_REVISION;
 }
 
-/** Tells whether `message` is an answer that the server is still writing. */
-export function isPendingAnswer(message: MessageRecord): boolean {
-    return message.role === "assistant" && message.status === "sending";
-}
-
 /** Pairs the questions of `messages` with their answers, oldest first. */
 export function groupIntoTurns(messages: MessageRecord[]): Turn[] {
     const answersByQuestionId = new Map(messages.map((message) => [message.questionId, message]));
