@@ -6,6 +6,7 @@ it.each([
     ["a narrow space as separator", "1,250,000.5 euros", "fr", "1\u202f250\u202f000,5 euros"],
     ["Swiss apostrophes", "12,500 francs", "de", "12’500 Franken"],
     ["Indian grouping", "1,250,000 rupees", "hi", "12,50,000 रुपये"],
+    ["labels that look like a scale abbreviation", "nodes i7 t2", "de", "Knoten i7 t2"],
     ["no grouping", "1,250 euros", "es", "1250 euros"],
     ["dropped zero cents", "1,200.00 euros", "de", "1.200 Euro"],
     ["Arabic digits", "1,250.5 euros", "ar", "١٬٢٥٠٫٥ يورو"],

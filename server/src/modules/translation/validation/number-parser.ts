@@ -107,7 +107,7 @@ function joinCompound(
     second: ParsedNumber | undefined,
     scaleWords: ScaleWord[],
 ): ParsedNumber | null {
-    const scaleWord = scaleWords.find(({ word }) => word === gap.trim());
+    const scaleWord = scaleWords.find(({ word }) => word === gap.trim() && !isAbbreviation(word));
     if (!first || !second || !scaleWord || scaleWord.multiplier < MIN_COMPOUND_MULTIPLIER) {
         return null;
     }
