@@ -67,9 +67,11 @@ export async function listResults(userId: string): Promise<{ results: ResultResp
 export async function getResultChanges(userId: string, id: string, afterRevision: number): Promise<ResultChanges> {
     // The Result is read first, so the content is at least as new as the revision that the client will send next.
     const result = await getOwnedResult(userId, id);
+    const sections = result.revision > afterRevision ? await listResultSections(id, afterRevision) : [];
     return {
         result: serializeResult(result),
-        sections: result.revision > afterRevision ? await listResultSections(id, afterRevision) : [],
+        // Sections committed since then wait for the next poll, so that they agree with `completedCount`.
+        sections: sections.filter(({ revision }) => revision <= result.revision),
         glossary: result.glossaryRevision > afterRevision ? await loadGlossary(id) : null,
     };
 }
